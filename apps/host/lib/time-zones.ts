@@ -1,0 +1,49 @@
+import moment from 'moment-timezone';
+
+/** A date and time on a clock, without a zone, such as `2027-05-01T18:00`. */
+const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export type WallClockResolution =
+  /** The clocks skip this time when they go forward. */
+  | { kind: 'nonexistent' }
+  /** The clocks show an `ambiguous` time twice; `instant` is then its first occurrence. */
+  | { kind: 'unique' | 'ambiguous'; instant: string };
+
+/** Returns what clocks in `timeZone` show at `instant`. */
+export function formatWallClock(instant: string | number, timeZone: string): string {
+  return moment.tz(instant, timeZone).format(WALL_CLOCK_FORMAT);
+}
+
+/** Finds the instant, in ISO 8601 and UTC, at which clocks in `timeZone` show `wallClock`. */
+export function resolveWallClock(wallClock: string, timeZone: string): WallClockResolution {
+  // moment-timezone moves a skipped time forward and picks the first of a repeated time.
+  const resolved = moment.tz(wallClock, WALL_CLOCK_FORMAT, timeZone);
+  if (resolved.format(WALL_CLOCK_FORMAT) !== wallClock) return { kind: 'nonexistent' };
+
+  const nextDayOffset = moment.tz(resolved.valueOf() + DAY_MS, timeZone).utcOffset();
+  const repetition = resolved.clone().add(resolved.utcOffset() - nextDayOffset, 'minutes');
+  const isAmbiguous =
+    repetition.isAfter(resolved) && repetition.format(WALL_CLOCK_FORMAT) === wallClock;
+  return { kind: isAmbiguous ? 'ambiguous' : 'unique', instant: resolved.toISOString() };
+}
+
+/** Returns the offset of `timeZone` at `instant`, such as `UTC+02:00`. */
+export function formatUtcOffset(instant: string | number, timeZone: string): string {
+  return moment.tz(instant, timeZone).format('[UTC]Z');
+}
+
+/** Returns the city of an IANA name: `New York` for `America/New_York`. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Lists the zones of an ISO 3166 country, or none if the code is unknown. */
+export function listCountryTimeZones(countryCode: string): string[] {
+  return moment.tz.zonesForCountry(countryCode) ?? [];
+}
+
+/** Lists every zone that a country uses, which leaves out aliases and fixed offsets. */
+export function listTimeZones(): string[] {
+  return [...new Set(moment.tz.countries().flatMap(listCountryTimeZones))].sort();
+}

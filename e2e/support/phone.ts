@@ -1,0 +1,69 @@
+import { expect, type BrowserContextOptions, type Locator, type Page } from '@playwright/test';
+
+import type { Credentials } from '../../dev/api-driver';
+
+export const PHONE_OPTIONS: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  deviceScaleFactor: 2,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Lisbon',
+  reducedMotion: 'reduce',
+};
+
+/** The narrowest supported phone, in the language with the longest words. */
+export const SMALL_GERMAN_PHONE: BrowserContextOptions = {
+  viewport: { width: 320, height: 568 },
+  locale: 'de-DE',
+};
+
+/** The host app, running in the browser preview. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly previewUrl: string,
+    private readonly apiUrl: string,
+  ) {}
+
+  /** Starts or restarts the app. Its storage is kept and its session is not. */
+  async launch(): Promise<void> {
+    await this.page.goto(`${this.previewUrl}/?api=${encodeURIComponent(this.apiUrl)}`);
+  }
+
+  /** Finds the fields by their password-manager hints, which are the same in every language. */
+  async signIn({ email, password }: Credentials): Promise<void> {
+    const passwordField = this.page.locator('[autocomplete="current-password"]');
+    await this.page.locator('[autocomplete="email"], [autocomplete="username"]').fill(email);
+    await passwordField.fill(password);
+    await passwordField.press('Enter');
+    await expect(passwordField).toBeHidden();
+  }
+
+  /** Signs in as the property's host and opens its dashboard. */
+  async openProperty(property: { name: string; host: { credentials: Credentials } }) {
+    await this.signIn(property.host.credentials);
+    await this.tap(property.name);
+  }
+
+  /** Finds text on the top screen. Screens below it in the stack stay in the page, hidden. */
+  getByText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getField(label: string): Locator {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  /** Taps the button whose accessible name starts with `name`, or matches it if it is a pattern. */
+  async tap(name: string | RegExp): Promise<void> {
+    const pattern = typeof name === 'string' ? new RegExp(`^${escapeRegExp(name)}`) : name;
+    await this.page.getByRole('button', { name: pattern }).click();
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline);
+  }
+}
+
+function escapeRegExp(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+}
