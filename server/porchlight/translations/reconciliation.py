@@ -1,0 +1,152 @@
+"""Brings a property's translation rows in line with its source texts, inside each commit."""
+
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, delete, insert, select, tuple_, update
+from sqlalchemy.orm import Session
+
+from porchlight.clock import get_current_time
+from porchlight.languages import Language
+from porchlight.properties.models import PropertyModel
+from porchlight.translations.models import TranslationModel
+from porchlight.translations.protected_values import ProtectionContext, find_term_spans
+from porchlight.translations.schemas import TranslationState
+from porchlight.translations.source_text import (
+    GuideText,
+    compute_source_hash,
+    extract_facts,
+    have_facts_changed,
+)
+from porchlight.translations.sources import load_protection_context, load_source_texts
+
+RowKey = tuple[UUID, Language]
+ColumnValues = dict[str, Any]
+
+
+@dataclass
+class _Changes:
+    inserts: list[ColumnValues] = field(default_factory=list)
+    updates: list[ColumnValues] = field(default_factory=list)
+    deletes: list[RowKey] = field(default_factory=list)
+
+
+def build_pending_values() -> ColumnValues:
+    """Return the column values that queue a row. Clearing the lease discards work in flight."""
+    return {
+        "state": TranslationState.PENDING,
+        "title": "",
+        "body": "",
+        "items": [],
+        "failure_count": 0,
+        "lease_id": None,
+        "available_at": get_current_time(),
+    }
+
+
+def reconcile_translations(session: Session, property: PropertyModel) -> bool:
+    """Queue outdated automatic entries, flag outdated manual ones, and delete unneeded ones.
+
+    Returns whether the property has pending entries.
+    """
+    context = load_protection_context(session, property.id)
+    sources = load_source_texts(session, property.id)
+    rows = _load_rows(session, property.id)
+    keys_with_lost_terms = _find_keys_with_lost_terms(session, sources, context)
+
+    changes = _Changes(deletes=[key for key in rows if key[0] not in sources])
+    for entity_id, source in sources.items():
+        source_hash = compute_source_hash(source)
+        has_text = not source.is_blank
+        for lang in Language:
+            row = rows.get((entity_id, lang))
+            is_needed = has_text and lang != context.source_lang
+            key = {"entity_id": entity_id, "lang": lang}
+            origin = {"source_hash": source_hash, "source_lang": context.source_lang}
+            if row is None:
+                if is_needed:
+                    owner = {"property_id": property.id}
+                    changes.inserts.append(key | owner | origin | build_pending_values())
+            elif row.state is TranslationState.MANUAL:
+                flags = {"is_inactive": not is_needed} | _compare_sources(row, source, context)
+                if any(getattr(row, name) != value for name, value in flags.items()):
+                    changes.updates.append(key | flags)
+            elif not is_needed:
+                changes.deletes.append((entity_id, lang))
+            elif row.source_lang != context.source_lang:
+                changes.updates.append(key | origin | build_pending_values() | {"line_cache": {}})
+            elif row.source_hash != source_hash or (entity_id, lang) in keys_with_lost_terms:
+                changes.updates.append(key | origin | build_pending_values())
+
+    _apply_changes(session, changes)
+    pending_rows = select(TranslationModel.entity_id).filter_by(
+        property_id=property.id, state=TranslationState.PENDING
+    )
+    return session.execute(pending_rows.limit(1)).first() is not None
+
+
+def _load_rows(session: Session, property_id: UUID) -> dict[RowKey, Row[*tuple[Any, ...]]]:
+    statement = select(
+        TranslationModel.entity_id,
+        TranslationModel.lang,
+        TranslationModel.state,
+        TranslationModel.source_lang,
+        TranslationModel.source_hash,
+        TranslationModel.source_facts,
+        TranslationModel.is_source_changed,
+        TranslationModel.has_outdated_values,
+        TranslationModel.is_inactive,
+    ).filter_by(property_id=property_id)
+    return {(row.entity_id, row.lang): row for row in session.execute(statement)}
+
+
+def _compare_sources(
+    manual_row: Row[*tuple[Any, ...]], source: GuideText, context: ProtectionContext
+) -> ColumnValues:
+    is_source_changed = manual_row.source_hash != compute_source_hash(source)
+    return {
+        "is_source_changed": is_source_changed,
+        "has_outdated_values": is_source_changed
+        and have_facts_changed(manual_row.source_facts, extract_facts(source, context)),
+    }
+
+
+def _find_keys_with_lost_terms(
+    session: Session, sources: dict[UUID, GuideText], context: ProtectionContext
+) -> set[RowKey]:
+    """Find entries that translated a word before it became the name or a Wi-Fi credential."""
+    terms_by_entity_id = {
+        entity_id: terms
+        for entity_id, source in sources.items()
+        if (terms := _find_terms(source, context))
+    }
+    if not terms_by_entity_id:
+        return set()
+    statement = select(TranslationModel).where(
+        TranslationModel.entity_id.in_(terms_by_entity_id),
+        TranslationModel.state == TranslationState.DONE,
+    )
+    return {
+        (row.entity_id, row.lang)
+        for row in session.scalars(statement)
+        for term in terms_by_entity_id[row.entity_id]
+        if not any(term in block for block in row.text.blocks)
+    }
+
+
+def _find_terms(source: GuideText, context: ProtectionContext) -> set[str]:
+    text = "\n".join(source.blocks)
+    terms = {text[span.start : span.end] for span in find_term_spans(text, context)}
+    # Masking works line by line, so it cannot keep a term that holds a Unicode line separator.
+    return {term for term in terms if len(term.splitlines()) == 1}
+
+
+def _apply_changes(session: Session, changes: _Changes) -> None:
+    if changes.deletes:
+        key = tuple_(TranslationModel.entity_id, TranslationModel.lang)
+        session.execute(delete(TranslationModel).where(key.in_(changes.deletes)))
+    if changes.inserts:
+        session.execute(insert(TranslationModel), changes.inserts)
+    if changes.updates:
+        session.execute(update(TranslationModel), changes.updates)
