@@ -1,0 +1,29 @@
+from fastapi import APIRouter
+from sse_starlette import EventSourceResponse
+
+from porchlight.changes.schemas import HostChangeEvent, KioskChangeEvent
+from porchlight.changes.streams import generate_host_events, generate_kiosk_events
+from porchlight.dependencies import PROPERTY_PATH, Claims, Context, CurrentKiosk, OwnedProperty
+
+PING_INTERVAL_SECONDS = 15
+HOST_STREAM_PATH = f"{PROPERTY_PATH}/changes"
+KIOSK_STREAM_PATH = "/v1/kiosk/changes"
+STREAM_PATHS = (HOST_STREAM_PATH, KIOSK_STREAM_PATH)
+
+router = APIRouter(tags=["changes"])
+
+
+@router.get(HOST_STREAM_PATH, responses={200: {"model": HostChangeEvent}})
+async def stream_host_changes(
+    context: Context, claims: Claims, property: OwnedProperty
+) -> EventSourceResponse:
+    """Server-sent events: one on connect, then one per change of content or kiosk status."""
+    events = generate_host_events(context, claims, property.id)
+    return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)
+
+
+@router.get(KIOSK_STREAM_PATH, responses={200: {"model": KioskChangeEvent}})
+async def stream_kiosk_changes(context: Context, kiosk: CurrentKiosk) -> EventSourceResponse:
+    """Server-sent events: one on connect, then one per change of `contentVersion`."""
+    events = generate_kiosk_events(context, kiosk.id, kiosk.property_id)
+    return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)

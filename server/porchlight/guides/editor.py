@@ -1,0 +1,41 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Concatenate, ParamSpec
+
+from sqlalchemy.orm import Session
+
+from porchlight.changes.service import commit_content_change
+from porchlight.context import AppContext
+from porchlight.guides.schemas import HostGuide
+from porchlight.guides.service import load_host_guide
+from porchlight.properties.models import PropertyModel
+
+P = ParamSpec("P")
+
+
+@dataclass(frozen=True)
+class GuideEditor:
+    """The write access of one request to a property that its host owns."""
+
+    context: AppContext
+    property: PropertyModel
+    idempotency_key: str | None
+
+    def save(
+        self,
+        change: Callable[Concatenate[Session, PropertyModel, P], None],
+        *args: P.args,
+        **kwargs: P.kwargs,
+    ) -> HostGuide:
+        """Commit `change(session, property, *args)` and return the resulting guide."""
+        commit_content_change(
+            self.context,
+            self.property.id,
+            lambda session, property: change(session, property, *args, **kwargs),
+            self.idempotency_key,
+        )
+        return self.load_guide()
+
+    def load_guide(self) -> HostGuide:
+        with self.context.database.begin_read() as session:
+            return load_host_guide(session, self.property.id)
