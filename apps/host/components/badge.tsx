@@ -1,0 +1,38 @@
+import { radii, spacing, tones, type Tone } from '@porchlight/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+}
+
+export function Badge({ tone, icon, label }: Props): ReactElement {
+  const { text, fill } = tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }]}>
+      <Icon name={icon} size={14} tint={text} />
+      <Text variant="captionStrong" style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+  },
+  label: { flexShrink: 1 },
+});

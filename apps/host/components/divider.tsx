@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from './surface';
+
+export function Divider(): ReactElement {
+  return <View style={{ height: 1, backgroundColor: usePalette().border }} />;
+}

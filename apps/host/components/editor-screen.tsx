@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Editor } from '@/lib/forms/use-editor';
+
+import { Button } from './button';
+import { EditorNotices } from './editor-notices';
+import { FormError } from './form-fields';
+import { Screen, type ScreenProps } from './screen';
+import { UnsavedChangesDialog } from './unsaved-changes-dialog';
+
+interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
+  editor: Editor<Values>;
+  saveLabel?: string;
+  /** Replaces `editor.save`, for an editor that asks before it saves. */
+  onSave?: () => void;
+}
+
+/** The screen of a content editor. With `scrollable={false}`, place `EditorNotices` in the list. */
+export function EditorScreen<Values extends FieldValues>({
+  editor,
+  saveLabel,
+  onSave = editor.save,
+  children,
+  scrollable = true,
+  ...screenProps
+}: Props<Values>): ReactElement {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <FormError control={editor.form.control} />
+      <Button label={saveLabel ?? t('actions.save')} isLoading={editor.isSaving} onPress={onSave} />
+    </>
+  );
+  return (
+    <>
+      <Screen {...screenProps} scrollable={scrollable} footer={footer}>
+        {scrollable && <EditorNotices editor={editor} />}
+        {children}
+      </Screen>
+      <UnsavedChangesDialog guard={editor.guard} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { spacing } from '@porchlight/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
+import { Text } from './text';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** The layout that `ListRow`, `ChoiceRow` and `SwitchRow` share. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+}: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <IconDisc name={icon} tone={isDestructive ? 'error' : 'accent'} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'primary'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+});

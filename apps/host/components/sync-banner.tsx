@@ -1,0 +1,71 @@
+import { sizes, spacing, tones } from '@porchlight/theme';
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
+import { useEditCounts } from '@/lib/edit-queue/use-edit-queue';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const EDITS_PATH = '/edits';
+
+interface BannerProps {
+  tone: 'warning' | 'error';
+  icon: IconName;
+  message: string;
+  hasEdits: boolean;
+}
+
+function Banner({ tone, icon, message, hasEdits }: BannerProps): ReactElement {
+  const isLink = usePathname() !== EDITS_PATH && hasEdits;
+  const { text, fill } = tones[tone];
+  const content = (
+    <View style={styles.content}>
+      <Icon name={icon} size={18} tint={text} />
+      <Text variant="label" style={[styles.message, { color: text }]}>
+        {message}
+      </Text>
+      {isLink && <Icon name="chevron-forward" size={16} tint={text} />}
+    </View>
+  );
+  return (
+    <View aria-live="polite" style={{ backgroundColor: fill }}>
+      {isLink ? <Touchable onPress={() => router.push(EDITS_PATH)}>{content}</Touchable> : content}
+    </View>
+  );
+}
+
+/** Says that the phone is offline or that edits were rejected, and links to those edits. */
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { waitingCount, rejectedCount } = useEditCounts();
+
+  if (!isOnline) {
+    const message =
+      waitingCount > 0 ? t('banner.waiting', { count: waitingCount }) : t('banner.offline');
+    const hasEdits = waitingCount + rejectedCount > 0;
+    return (
+      <Banner tone="warning" icon="cloud-offline-outline" message={message} hasEdits={hasEdits} />
+    );
+  }
+  if (rejectedCount === 0) return null;
+  const message = t('banner.rejected', { count: rejectedCount });
+  return <Banner tone="error" icon="alert-circle" message={message} hasEdits />;
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1 },
+});
