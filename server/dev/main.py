@@ -6,7 +6,6 @@ from pathlib import Path
 import uvicorn
 from fastapi import FastAPI
 from pydantic import SecretStr
-from sqlalchemy import select
 from starlette.middleware.cors import CORSMiddleware
 
 from dev.control_router import create_control_router
@@ -15,8 +14,8 @@ from dev.fake_translator import FakeTranslator
 from dev.place_provider_control import create_place_provider_control_router
 from dev.printing_mailer import PrintingMailer
 from dev.recording_notifier import RecordingKioskNotifier
+from dev.seed import seed_database
 from dev.translator_control import create_translator_control_router
-from porchlight.accounts.models import HostModel
 from porchlight.changes.notifier import InProcessKioskNotifier, KioskNotifier
 from porchlight.changes.relay import create_kiosk_notifier
 from porchlight.context import AppContext
@@ -67,10 +66,8 @@ def prepare_database(context: AppContext, *, should_seed: bool) -> None:
     # An in-memory database lasts only while a connection to it is open.
     with context.database.engine.connect():
         upgrade_database(context.settings.database_url)
-    with context.database.begin_read() as session:
-        is_empty = session.scalar(select(HostModel.uid).limit(1)) is None
-    if should_seed and is_empty:
-        pass
+    if should_seed:
+        seed_database(context)
 
 
 def parse_arguments() -> argparse.Namespace:
