@@ -1,0 +1,137 @@
+import {
+  type ApiClient,
+  type KioskChange,
+  openChangeStream,
+  unwrapData,
+} from '@porchlight/api-client';
+
+import { type ClockCorrection, measureCorrection } from './server-clock';
+import type { GuideSnapshot } from './storage';
+
+const HEARTBEAT_INTERVAL_MS = 30_000;
+/** Short enough to show a save within 5 s without the stream. */
+const POLL_INTERVAL_MS = 4000;
+
+type GuideSyncOptions = {
+  api: ApiClient;
+  streamUrl: string;
+  deviceToken: string;
+  storedSnapshot: GuideSnapshot | null;
+  onSnapshot: (snapshot: GuideSnapshot) => void;
+  onClockCorrection: (correction: ClockCorrection) => void;
+  onUnauthorized: () => void;
+};
+
+/**
+ * Keeps the guide equal to the server's. Stream events trigger downloads. The heartbeat's response
+ * has the version too, so while the stream is down a faster heartbeat is the polling.
+ */
+export class GuideSync {
+  private snapshot: GuideSnapshot | null;
+  private appliedVersion = 0;
+  private requestSequence = 0;
+  private acceptedSequence = 0;
+  /** Set by any failure. A restored backup can change the content and keep the version. */
+  private needsRevalidation = true;
+  private isStreamOpen = false;
+  private isHeartbeatInFlight = false;
+  private isStopped = false;
+  private heartbeatTimer?: ReturnType<typeof setTimeout>;
+  private closeStream?: () => void;
+
+  constructor(private readonly options: GuideSyncOptions) {
+    this.snapshot = options.storedSnapshot;
+  }
+
+  start(): void {
+    const { streamUrl, deviceToken, onUnauthorized } = this.options;
+    this.closeStream = openChangeStream<KioskChange>({
+      url: streamUrl,
+      token: deviceToken,
+      onChange: () => {
+        this.isStreamOpen = true;
+        void this.downloadGuide();
+      },
+      onDisconnect: () => {
+        if (!this.isStreamOpen) return;
+        this.isStreamOpen = false;
+        this.scheduleHeartbeat();
+      },
+      onUnauthorized,
+    });
+    void this.sendHeartbeat();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.closeStream?.();
+    clearTimeout(this.heartbeatTimer);
+  }
+
+  /** Reports `contentVersion` to the server. Call it once that version is on the screen. */
+  reportAppliedVersion(contentVersion: number): void {
+    this.appliedVersion = contentVersion;
+    void this.sendHeartbeat();
+  }
+
+  private async downloadGuide(): Promise<void> {
+    const sequence = ++this.requestSequence;
+    const knownSnapshot = this.snapshot;
+    this.needsRevalidation = false;
+    try {
+      const { data, response } = await this.options.api.GET('/v1/kiosk/guide', {
+        headers: { 'If-None-Match': knownSnapshot?.etag },
+        // The browser's HTTP cache would outlive unpairing, with the Wi-Fi password in it.
+        cache: 'no-store',
+      });
+      if (this.isStopped || sequence < this.acceptedSequence) return;
+      // A captive portal may answer with JSON of its own.
+      if (data && !data.property) throw new Error('GET /v1/kiosk/guide returned no property');
+      const snapshot = data ? { guide: data, etag: response.headers.get('ETag') } : knownSnapshot;
+      this.acceptedSequence = sequence;
+      if (snapshot && snapshot !== this.snapshot) {
+        this.snapshot = snapshot;
+        this.options.onSnapshot(snapshot);
+      }
+    } catch {
+      this.needsRevalidation = true;
+      this.scheduleHeartbeat();
+    }
+  }
+
+  /** At most one is in flight, so the server receives versions in the order they were applied. */
+  private async sendHeartbeat(): Promise<void> {
+    if (this.isStopped || this.isHeartbeatInFlight) return;
+    this.isHeartbeatInFlight = true;
+    const { appliedVersion } = this;
+    const sentAt = performance.now();
+    try {
+      const { serverTime, contentVersion } = await unwrapData(
+        this.options.api.POST('/v1/kiosk/heartbeat', { body: { appliedVersion } }),
+      );
+      if (this.isStopped) return;
+      this.options.onClockCorrection(measureCorrection(serverTime, performance.now() - sentAt));
+      if (
+        this.needsRevalidation ||
+        contentVersion !== this.snapshot?.guide.property.contentVersion
+      ) {
+        void this.downloadGuide();
+      }
+    } catch {
+      this.needsRevalidation = true;
+    }
+
+    this.isHeartbeatInFlight = false;
+    if (appliedVersion === this.appliedVersion) this.scheduleHeartbeat();
+    else void this.sendHeartbeat();
+  }
+
+  private scheduleHeartbeat(): void {
+    clearTimeout(this.heartbeatTimer);
+    if (this.isStopped) return;
+    const isPolling = !this.isStreamOpen || this.needsRevalidation;
+    // The jitter keeps TVs that lost the server together from polling in step.
+    const delayMs = isPolling ? POLL_INTERVAL_MS * (1 - Math.random() / 4) : HEARTBEAT_INTERVAL_MS;
+    this.heartbeatTimer = setTimeout(() => void this.sendHeartbeat(), delayMs);
+  }
+}
