@@ -1,0 +1,1 @@
+export { PropertyLayout as default } from '@/features/properties/property-layout';

@@ -1,0 +1,1 @@
+export { ReplaceKioskScreen as default } from '@/features/kiosk/replace-kiosk-screen';

@@ -1,0 +1,101 @@
+import type { CitySuggestion } from '@porchlight/api-client';
+import { spacing } from '@porchlight/theme';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Divider } from '@/components/divider';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { ListRow } from '@/components/list-row';
+import { Sheet } from '@/components/sheet';
+import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
+
+import { SearchField } from './search-field';
+import { useCitySearch } from './use-city-search';
+
+interface CityResultsProps {
+  query: string;
+  onSelect: (city: CitySuggestion) => void;
+}
+
+function CityResults({ query, onSelect }: CityResultsProps): ReactElement {
+  const { t } = useTranslation('properties');
+  const search = useCitySearch(query);
+
+  switch (search.status) {
+    case 'offline':
+      return (
+        <EmptyState art="offline" title={t('city.offlineTitle')} message={t('city.offline')} />
+      );
+    case 'idle':
+      return <EmptyState art="places" title={t('city.idleTitle')} message={t('city.idle')} />;
+    case 'loading':
+      return <ListSkeleton />;
+    case 'failed':
+      return (
+        <ErrorState title={t('city.errorTitle')} error={search.error} onRetry={search.retry} />
+      );
+    case 'loaded':
+      if (search.cities.length === 0) {
+        return (
+          <EmptyState art="search" title={t('city.noMatchTitle')} message={t('city.noMatch')} />
+        );
+      }
+      return (
+        <>
+          <Card isPadded={false}>
+            {search.cities.map((city, index) => (
+              <Fragment key={`${city.name} ${city.lat} ${city.lng}`}>
+                {index > 0 && <Divider />}
+                <ListRow
+                  icon="location-outline"
+                  title={city.name}
+                  subtitle={[city.region, city.country].filter(Boolean).join(', ')}
+                  trailing={null}
+                  onPress={() => onSelect(city)}
+                />
+              </Fragment>
+            ))}
+          </Card>
+          <Text variant="caption" color="muted" align="center">
+            {t('city.attribution')}
+          </Text>
+        </>
+      );
+  }
+}
+
+function CitySearchForm({ onSelect }: Pick<CityResultsProps, 'onSelect'>): ReactElement {
+  const { t } = useTranslation('properties');
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <SearchField autoFocus label={t('city.search')} value={query} onChangeText={setQuery} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
+        <CityResults query={query} onSelect={onSelect} />
+      </ScrollView>
+    </>
+  );
+}
+
+interface Props {
+  isVisible: boolean;
+  onSelect: (city: CitySuggestion) => void;
+  onClose: () => void;
+}
+
+export function CitySheet({ isVisible, onSelect, onClose }: Props): ReactElement {
+  const { t } = useTranslation('properties');
+  return (
+    <Sheet isVisible={isVisible} title={t('city.label')} scrollable={false} onClose={onClose}>
+      <CitySearchForm onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flexGrow: 1, gap: spacing.md },
+});

@@ -1,0 +1,102 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { FormError } from '@/components/form-fields';
+import { OfflineNotice } from '@/components/offline-notice';
+import { Screen } from '@/components/screen';
+import { UnsavedChangesDialog } from '@/components/unsaved-changes-dialog';
+import { DraftPhotoField } from '@/features/photos/draft-photo-field';
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
+import { showErrorMessage } from '@/lib/flash-messages';
+import { showSubmitError } from '@/lib/forms/server-errors';
+import { useDraftRecovery } from '@/lib/forms/use-draft-recovery';
+import { useUnsavedChangesGuard } from '@/lib/forms/use-unsaved-changes-guard';
+import { useLanguage } from '@/lib/i18n';
+import { useServices } from '@/lib/services/services-context';
+
+import { PropertyFields } from './property-fields';
+import type { PropertyFormValues } from './property-form-values';
+
+/** The required city replaces the coordinates and the time zone. */
+const BLANK_VALUES = {
+  name: '',
+  city: '',
+  country: null,
+  lat: 0,
+  lng: 0,
+  timeZone: '',
+  coverPhotoId: null,
+};
+
+export function NewPropertyScreen(): ReactElement {
+  const { t } = useTranslation(['properties', 'common']);
+  const { editQueue, properties } = useServices();
+  const isOnline = useIsOnline();
+  const [propertyId] = useState(randomUUID);
+  const [coverUri, setCoverUri] = useState<string | null>(null);
+  const form = useForm<PropertyFormValues>({
+    defaultValues: { ...BLANK_VALUES, sourceLang: useLanguage() },
+  });
+  const guard = useUnsavedChangesGuard(form.formState.isDirty || coverUri !== null);
+  useDraftRecovery(form);
+
+  async function enqueueCoverPhoto(uri: string): Promise<void> {
+    const id = randomUUID();
+    await editQueue.enqueuePhoto(propertyId, { id, caption: '', role: 'none' }, uri);
+    await editQueue.enqueueEdit({
+      type: 'updateProperty',
+      propertyId,
+      values: { coverPhotoId: id },
+    });
+  }
+
+  async function createProperty(values: PropertyFormValues): Promise<void> {
+    const { name, city, country, lat, lng, timeZone, sourceLang } = values;
+    try {
+      await properties.createProperty({
+        id: propertyId,
+        name,
+        city,
+        country,
+        lat,
+        lng,
+        timeZone,
+        sourceLang,
+      });
+    } catch (error) {
+      showSubmitError(form, error);
+      return;
+    }
+    if (coverUri !== null) {
+      // The property exists now, so a storage failure must not keep the host in this form.
+      await enqueueCoverPhoto(coverUri).catch(() => showErrorMessage(t('cover.notStored')));
+    }
+    guard.leave(() => router.replace(`/properties/${propertyId}`));
+  }
+
+  return (
+    <Screen
+      title={t('create.title')}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={t('common:actions.save')}
+            isLoading={form.formState.isSubmitting}
+            disabled={!isOnline}
+            onPress={form.handleSubmit(createProperty)}
+          />
+        </>
+      }
+    >
+      <OfflineNotice message={t('create.offline')} />
+      <PropertyFields form={form} />
+      <DraftPhotoField label={t('cover.label')} uri={coverUri} onChange={setCoverUri} />
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}
