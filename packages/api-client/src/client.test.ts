@@ -39,7 +39,8 @@ test('returns the JSON body', async () => {
 });
 
 test.each([202, 204, 304])('resolves a %i without a body', async (status) => {
-  const api = createClient(async () => new Response(null, { status }));
+  const headers = { 'Content-Type': 'application/json' };
+  const api = createClient(async () => new Response(null, { status, headers }));
 
   const { response } = await api.GET('/v1/kiosk/guide');
 

@@ -25,14 +25,14 @@ export interface ApiClientOptions {
 async function bufferResponse(response: Response): Promise<Response> {
   const init = { status: response.status, headers: response.headers };
   const contentType = response.headers.get('Content-Type') ?? '';
+  if (BODILESS_STATUSES.includes(response.status)) {
+    return new Response(null, init);
+  }
   if (response.ok && contentType.startsWith('application/json')) {
     return new Response(await response.text(), init);
   }
   if (response.ok && contentType.startsWith('image/')) {
     return new Response(await response.blob(), init);
-  }
-  if (BODILESS_STATUSES.includes(response.status)) {
-    return new Response(null, init);
   }
   throw await readResponseError(response);
 }
