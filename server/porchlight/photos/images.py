@@ -82,10 +82,8 @@ def _decode_upright(jpeg: JpegImageFile) -> Image.Image:
 
 def _encode_within_limit(image: Image.Image, original: JpegImageFile) -> bytes:
     """Try the original's quantization tables first, which adds almost no generation loss."""
-    attempts: list[dict[str, object]] = [
-        {"qtables": list(original.quantization.values())},
-        *({"quality": quality} for quality in FALLBACK_QUALITIES),
-    ]
+    attempts: list[dict[str, object]] = [{"qtables": list(original.quantization.values())}]
+    attempts += [{"quality": quality} for quality in FALLBACK_QUALITIES]
     for options in attempts:
         data = _encode_jpeg(image, **options)
         if len(data) <= MAX_PHOTO_BYTES:

@@ -1,7 +1,7 @@
 import asyncio
 import re
 
-from hypothesis import given, seed, settings
+from hypothesis import given, reject, seed, settings
 from hypothesis import strategies as st
 
 from porchlight.languages import Language
@@ -48,7 +48,7 @@ def list_values_by_line(body):
 
 
 @seed(20270110)
-@settings(max_examples=500, deadline=None, database=None)
+@settings(max_examples=500)
 @given(bodies, st.randoms(use_true_random=False))
 def test_accepted_translation_has_every_value_exact_and_in_order(body, random):
     translator = RecordingTranslator(lambda text, _target_lang: damage_tokens(text, random))
@@ -56,7 +56,7 @@ def test_accepted_translation_has_every_value_exact_and_in_order(body, random):
     try:
         translation = translate_body(body, translator)
     except TranslatorError:
-        return
+        reject()
 
     assert list_values_by_line(translation) == list_values_by_line(body)
     other_words = re.findall(r"\w+", VALUE_PATTERN.sub(" ", translation).lower())
@@ -64,7 +64,7 @@ def test_accepted_translation_has_every_value_exact_and_in_order(body, random):
 
 
 @seed(20270110)
-@settings(max_examples=500, deadline=None, database=None)
+@settings(max_examples=500)
 @given(st.text() | st.text("aZVz01 .-#(🏊\n_²"), st.text("aZ1 .-(🏊", max_size=9))
 def test_identity_translator_reproduces_any_text(body, property_name):
     translator = RecordingTranslator(lambda text, _target_lang: text)
@@ -75,7 +75,7 @@ def test_identity_translator_reproduces_any_text(body, property_name):
 
 
 @seed(20270110)
-@settings(max_examples=500, deadline=None, database=None)
+@settings(max_examples=500)
 @given(st.text("abc ;-.é", max_size=8), st.text("abc ;-.é", min_size=8, max_size=12))
 def test_wifi_password_is_never_sent(surrounding_text, password):
     translator = RecordingTranslator(lambda text, _target_lang: text)
