@@ -1,0 +1,3 @@
+module.exports = async function stopTestServer() {
+  await globalThis.testServer.stop();
+};
