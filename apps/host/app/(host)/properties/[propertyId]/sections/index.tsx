@@ -1,0 +1,1 @@
+export { CustomSectionsScreen as default } from '@/features/sections/custom-sections-screen';

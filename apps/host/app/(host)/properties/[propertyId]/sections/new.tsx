@@ -1,0 +1,1 @@
+export { SectionEditorScreen as default } from '@/features/sections/section-editor-screen';

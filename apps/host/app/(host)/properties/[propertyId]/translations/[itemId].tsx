@@ -1,0 +1,1 @@
+export { TranslationEditorScreen as default } from '@/features/translations/translation-editor-screen';

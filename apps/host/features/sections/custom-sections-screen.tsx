@@ -1,0 +1,107 @@
+import { LIMITS, type HostGuide, type Section } from '@porchlight/api-client';
+import { HOME_PAGE } from '@porchlight/guide-view';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { GuideBoundary } from '@/components/guide-boundary';
+import { Notice } from '@/components/notice';
+import { ReorderableList } from '@/components/reorderable-list';
+import { Screen } from '@/components/screen';
+import { ListSkeleton } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { PreviewButton } from '@/features/preview/preview-button';
+import { useEnqueueEdit } from '@/lib/forms/use-enqueue-edit';
+
+import { CustomSectionRow } from './custom-section-row';
+import { SectionMenu } from './section-menu';
+
+const SECTION_LIMIT = LIMITS.maxCustomSectionsPerProperty;
+
+interface Props {
+  guide: HostGuide;
+  refetch: () => Promise<void>;
+}
+
+function CustomSectionList({ guide, refetch }: Props): ReactElement {
+  const { t } = useTranslation('sections');
+  const propertyId = guide.property.id;
+  const enqueueEdit = useEnqueueEdit();
+  const [menuSection, setMenuSection] = useState<Section | null>(null);
+  const sections = useMemo(
+    () => guide.sections.filter(({ kind }) => kind === 'custom'),
+    [guide.sections],
+  );
+  const isEmpty = sections.length === 0;
+  const isFull = sections.length >= SECTION_LIMIT;
+  const addAction = {
+    label: t('list.add'),
+    icon: 'add',
+    onPress: () => router.push(`/properties/${propertyId}/sections/new`),
+  } as const;
+
+  function reorderSections(reordered: Section[]): void {
+    const orderedIds = reordered.map(({ id }) => id);
+    void enqueueEdit({ type: 'reorderSections', propertyId, orderedIds });
+  }
+
+  return (
+    <Screen
+      title={t('list.title')}
+      scrollable={false}
+      headerRight={<PreviewButton page={HOME_PAGE} />}
+      footer={
+        !isEmpty && (
+          <>
+            {isFull && (
+              <Notice tone="neutral" message={t('list.limitReached', { limit: SECTION_LIMIT })} />
+            )}
+            <Button {...addAction} disabled={isFull} />
+          </>
+        )
+      }
+    >
+      <ReorderableList
+        items={sections}
+        getKey={(section) => section.id}
+        getLabel={(section) => section.title}
+        onReorder={reorderSections}
+        onRefresh={refetch}
+        renderItem={({ item, handle }) => (
+          <CustomSectionRow
+            section={item}
+            handle={handle}
+            onMenuPress={() => setMenuSection(item)}
+          />
+        )}
+        header={
+          sections.length > 1 ? (
+            <Text variant="caption" color="secondary">
+              {t('list.orderHint')}
+            </Text>
+          ) : undefined
+        }
+        empty={
+          <EmptyState
+            art="sections"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            action={addAction}
+          />
+        }
+      />
+      {menuSection && <SectionMenu section={menuSection} onClosed={() => setMenuSection(null)} />}
+    </Screen>
+  );
+}
+
+export function CustomSectionsScreen(): ReactElement {
+  const { t } = useTranslation('sections');
+  return (
+    <GuideBoundary title={t('list.title')} skeleton={<ListSkeleton />}>
+      {(guide, refetch) => <CustomSectionList guide={guide} refetch={refetch} />}
+    </GuideBoundary>
+  );
+}
