@@ -6,7 +6,9 @@ import {
   unwrapData,
   type ApiClient,
   type HostGuide,
+  type Language,
   type OccasionCreate,
+  type PairCode,
   type PhotoRole,
   type PlaceCreate,
   type PropertyCreate,
@@ -14,6 +16,7 @@ import {
   type SectionCreate,
   type SectionKind,
   type SectionUpdate,
+  type TranslationUpdate,
 } from '@porchlight/api-client';
 
 import { SERVER_DIRECTORY } from './processes/server-process';
@@ -23,12 +26,18 @@ export interface Credentials {
   password: string;
 }
 
+interface ResetMail {
+  code: string;
+  language: string;
+}
+
 export const DEMO_CREDENTIALS: Credentials = {
   email: 'demo@example.com',
   password: 'porchlight-demo',
 };
 
 const LAGOS = { lat: 37.1028, lng: -8.673 };
+const MAIL_TIMEOUT_MS = 10_000;
 const HOUR_MS = 60 * 60 * 1000;
 
 export function createCredentials(): Credentials {
@@ -54,6 +63,12 @@ export async function sendControlRequest(
   if (!response.ok) throw new Error(`${method} ${route} answered with status ${response.status}`);
 }
 
+/** Requests a pair code, as a kiosk does when it starts. */
+export function issuePairCode(serverUrl: string, deviceName = 'Living room TV'): Promise<PairCode> {
+  const api = createApiClient({ baseUrl: serverUrl });
+  return unwrapData(api.POST('/v1/kiosk/pair-codes', { body: { deviceName } }));
+}
+
 /** Acts as a host through the HTTP API, to arrange data for tests and benchmarks. */
 export class HostDriver {
   readonly api: ApiClient;
@@ -76,6 +91,24 @@ export class HostDriver {
     const api = createApiClient({ baseUrl: serverUrl });
     const { token } = await unwrapData(api.POST('/v1/auth/sign-in', { body: credentials }));
     return new HostDriver(serverUrl, credentials, token);
+  }
+
+  /** Returns this host's newest reset mail. The server sends it only after it has responded. */
+  async waitForResetMail(): Promise<ResetMail> {
+    const query = new URLSearchParams({ email: this.credentials.email });
+    const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
+    for (;;) {
+      const response = await fetch(`${this.serverUrl}/dev/mail?${query}`, { signal });
+      const mail = ((await response.json()) as ResetMail[]).at(-1);
+      if (mail) return mail;
+    }
+  }
+
+  /** Ends every session of this host, this driver's too, by a reset to the same password. */
+  async revokeSessions(): Promise<void> {
+    await this.api.POST('/v1/auth/password-reset', { body: { email: this.credentials.email } });
+    const { code } = await this.waitForResetMail();
+    await this.api.POST('/v1/auth/password-reset/confirm', { body: { ...this.credentials, code } });
   }
 
   async createProperty(values: Partial<PropertyCreate> = {}): Promise<PropertyDriver> {
@@ -142,6 +175,13 @@ export class PropertyDriver {
     return body.id;
   }
 
+  async setTranslation(entityId: string, lang: Language, body: TranslationUpdate): Promise<void> {
+    await this.api.PUT('/v1/properties/{propertyId}/translations/{entityId}/{lang}', {
+      params: { path: { propertyId: this.id, entityId, lang } },
+      body,
+    });
+  }
+
   async createPlace(values: Partial<PlaceCreate> = {}): Promise<string> {
     const body: PlaceCreate = {
       id: randomUUID(),
@@ -195,13 +235,23 @@ export class PropertyDriver {
   /** Pairs a kiosk that exists only as API calls, and returns its device token. */
   async pairSimulatedKiosk(deviceName = 'Living room TV'): Promise<string> {
     const api = createApiClient({ baseUrl: this.host.serverUrl });
-    const { pairCode, pairingSecret } = await unwrapData(
-      api.POST('/v1/kiosk/pair-codes', { body: { deviceName } }),
-    );
+    const { pairCode, pairingSecret } = await issuePairCode(this.host.serverUrl, deviceName);
     await this.pairKiosk(pairCode);
     const { deviceToken } = await unwrapData(
       api.POST('/v1/kiosk/token', { body: { pairingSecret } }),
     );
     return deviceToken;
+  }
+
+  /** Sends the heartbeat with which a simulated kiosk reports the current `contentVersion`. */
+  async reportKioskSynced(deviceToken: string): Promise<void> {
+    const api = createApiClient({ baseUrl: this.host.serverUrl, getToken: () => deviceToken });
+    const { property } = await this.getGuide();
+    await api.POST('/v1/kiosk/heartbeat', { body: { appliedVersion: property.contentVersion } });
+  }
+
+  setKioskLastSeen(secondsAgo: number): Promise<void> {
+    const route = `/dev/properties/${this.id}/kiosk/last-seen`;
+    return sendControlRequest(this.host.serverUrl, 'PUT', route, { secondsAgo });
   }
 }

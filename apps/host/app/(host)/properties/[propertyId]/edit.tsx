@@ -1,0 +1,1 @@
+export { EditPropertyScreen as default } from '@/features/properties/edit-property-screen';

@@ -1,0 +1,62 @@
+import { DEMO_CREDENTIALS } from '../../dev/api-driver';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import { SMALL_GERMAN_PHONE } from '../support/phone';
+import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
+
+const COPY_URL = '**/v1/properties/*/copy';
+
+test('choosing what to copy', async ({ phone }) => {
+  await phone.signIn(DEMO_CREDENTIALS);
+  await phone.tap('Maple Street Brownstone');
+  await phone.tap('Copy from another property');
+  await phone.page
+    .getByRole('combobox', { name: 'Copy from' })
+    .selectOption({ label: 'Casa do Farol · Lagos' });
+  await phone.tap('Select all: Sections');
+  await captureScreen(phone, 'copy/selection');
+
+  await phone.tap(/^Copy \d+ items/);
+  await expect(phone.getByText("Replace what's already here?")).toBeVisible();
+  await captureScreen(phone, 'copy/replace');
+
+  await phone.tap('Cancel');
+  await refuseRequests(phone, 'POST', COPY_URL, { status: 409, code: 'section_limit_reached' });
+  await phone.tap(/^Copy \d+ items/);
+  await expect(phone.getByText("can't hold more sections")).toBeVisible();
+  await captureScreen(phone, 'copy/limit');
+
+  await holdRequests(phone, 'POST', COPY_URL);
+  await phone.tap(/^Copy \d+ items/);
+  await captureScreen(phone, 'copy/saving');
+
+  await phone.setOffline(true);
+  await expect(phone.getByText('Copying needs')).toBeVisible();
+  await captureScreen(phone, 'copy/offline');
+});
+
+test('source without content', async ({ phone, host, property }) => {
+  const source = await host.createProperty({ name: 'Casa Velha' });
+  const release = await holdRequests(phone, 'GET', `**/v1/properties/${source.id}`);
+  await phone.openProperty(property);
+  await phone.tap('Copy from another property');
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(phone, 'copy/loading');
+
+  release();
+  await expect(phone.getByText('Nothing to copy')).toBeVisible();
+  await captureScreen(phone, 'copy/empty');
+});
+
+test('longest names on a small German phone', async ({ createPhone, host, property }) => {
+  const source = await host.createProperty({ name: LONGEST_PROPERTY_NAME });
+  await source.createSection({
+    title: 'Mülltrennung und Wertstoffentsorgung',
+    body: 'Glas, Papier und Verpackungen kommen in die Tonnen im Hinterhof neben dem Fahrradschuppen.',
+  });
+  const phone = await createPhone(SMALL_GERMAN_PHONE);
+  await phone.openProperty(property);
+  await phone.tap('Aus anderer Unterkunft kopieren');
+  await phone.page.getByRole('checkbox').click();
+  await captureScreen(phone, 'copy/selection-de-320');
+});

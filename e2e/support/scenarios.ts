@@ -1,0 +1,49 @@
+import type { Route } from '@playwright/test';
+import type { ErrorCode } from '@porchlight/api-client';
+
+import type { Phone } from './phone';
+
+/** 80 characters, the limit. */
+export const LONGEST_PROPERTY_NAME =
+  'Ferienwohnung Alpenglühen mit Panoramadachterrasse am Zugspitzwanderweg Nummer 7';
+
+interface Refusal {
+  status: number;
+  code: ErrorCode;
+  retryAfterSeconds?: number;
+}
+
+/** Delays the phone's matching requests until the returned function is called. */
+export async function holdRequests(
+  { page }: Phone,
+  method: string,
+  urlPattern: string,
+): Promise<() => void> {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(urlPattern, async (route) => {
+    if (route.request().method() === method) await released;
+    await route.fallback();
+  });
+  return release;
+}
+
+/** Answers the phone's matching requests with an API error until the returned function is called. */
+export async function refuseRequests(
+  { page }: Phone,
+  method: string,
+  urlPattern: string,
+  { status, code, retryAfterSeconds }: Refusal,
+): Promise<() => Promise<void>> {
+  const headers = {
+    'Access-Control-Allow-Origin': '*',
+    'Access-Control-Expose-Headers': 'Retry-After',
+    ...(retryAfterSeconds && { 'Retry-After': String(retryAfterSeconds) }),
+  };
+  const refuse = (route: Route) =>
+    route.request().method() === method
+      ? route.fulfill({ status, headers, json: { code, message: code, fieldErrors: [] } })
+      : route.fallback();
+  await page.route(urlPattern, refuse);
+  return () => page.unroute(urlPattern, refuse);
+}
