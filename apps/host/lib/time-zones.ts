@@ -4,11 +4,12 @@ import moment from 'moment-timezone';
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export type WallClockResolution =
-  /** The clocks skip this time when they go forward. */
-  | { kind: 'nonexistent' }
-  /** The clocks show an `ambiguous` time twice; `instant` is then its first occurrence. */
-  | { kind: 'unique' | 'ambiguous'; instant: string };
+export interface WallClockResolution {
+  /** Clocks skip a `nonexistent` time when they go forward, and show an `ambiguous` one twice. */
+  kind: 'unique' | 'nonexistent' | 'ambiguous';
+  /** A nonexistent time is moved forward by the gap. An ambiguous one is its first occurrence. */
+  instant: string;
+}
 
 /** Returns what clocks in `timeZone` show at `instant`. */
 export function formatWallClock(instant: string | number, timeZone: string): string {
@@ -17,15 +18,15 @@ export function formatWallClock(instant: string | number, timeZone: string): str
 
 /** Finds the instant, in ISO 8601 and UTC, at which clocks in `timeZone` show `wallClock`. */
 export function resolveWallClock(wallClock: string, timeZone: string): WallClockResolution {
-  // moment-timezone moves a skipped time forward and picks the first of a repeated time.
   const resolved = moment.tz(wallClock, WALL_CLOCK_FORMAT, timeZone);
-  if (resolved.format(WALL_CLOCK_FORMAT) !== wallClock) return { kind: 'nonexistent' };
+  const instant = resolved.toISOString();
+  if (resolved.format(WALL_CLOCK_FORMAT) !== wallClock) return { kind: 'nonexistent', instant };
 
   const nextDayOffset = moment.tz(resolved.valueOf() + DAY_MS, timeZone).utcOffset();
   const repetition = resolved.clone().add(resolved.utcOffset() - nextDayOffset, 'minutes');
   const isAmbiguous =
     repetition.isAfter(resolved) && repetition.format(WALL_CLOCK_FORMAT) === wallClock;
-  return { kind: isAmbiguous ? 'ambiguous' : 'unique', instant: resolved.toISOString() };
+  return { kind: isAmbiguous ? 'ambiguous' : 'unique', instant };
 }
 
 /** Returns the offset of `timeZone` at `instant`, such as `UTC+02:00`. */

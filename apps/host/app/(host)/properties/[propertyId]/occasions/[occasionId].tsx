@@ -1,0 +1,1 @@
+export { OccasionEditorScreen as default } from '@/features/occasions/occasion-editor-screen';
