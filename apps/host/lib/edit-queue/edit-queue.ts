@@ -27,7 +27,7 @@ export interface EditQueue {
   discardEdit: (editId: string) => Promise<void>;
   discardPropertyEdits: (propertyId: string) => Promise<void>;
   discardAllEdits: () => Promise<void>;
-  /** Tries the waiting edits again without waiting for a backoff. */
+  /** Tries the waiting edits again without waiting for a backoff. Throws while still offline. */
   sendNow: () => Promise<void>;
   /** Loads a host's stored edits. A failure is reported as `hasLoadFailed`. */
   open: (hostId: string) => Promise<void>;
@@ -116,8 +116,10 @@ export function createEditQueue(dependencies: EditQueueDependencies): EditQueue 
       })),
     discardAllEdits: store.removeQueue,
     async sendNow() {
-      connectivity.probeNow();
       await loadQueue();
+      if (!connectivity.store.getState().isOnline) {
+        await transport.api.GET('/health');
+      }
       sender.skipBackoff();
     },
     async open(hostId) {

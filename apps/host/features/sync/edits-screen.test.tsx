@@ -1,0 +1,160 @@
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { renderApp, signUpHost } from '@/test-support/render-app';
+import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
+
+async function renderEdits(route = '/edits') {
+  const host = await signUpHost();
+  const property = await host.createProperty();
+  const { id: checkoutId } = await property.getSection('checkout');
+  const app = await renderApp({ host, route });
+  await act(() => app.services.guideCache.refreshAll());
+  await act(() => app.services.guideCache.refreshGuide(property.id));
+
+  function enqueueEdit(edit) {
+    return act(() => app.services.editQueue.enqueueEdit({ propertyId: property.id, ...edit }));
+  }
+  function editCheckout(values) {
+    return enqueueEdit({ type: 'updateSection', itemId: checkoutId, values });
+  }
+  function editCheckoutWithRefusal(values) {
+    app.network.intercept(
+      interceptOnce('PATCH', async () => buildErrorResponse(413, 'request_too_large')),
+    );
+    return editCheckout(values);
+  }
+  return { ...app, property, enqueueEdit, editCheckout, editCheckoutWithRefusal };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('says that everything is saved when the queue is empty', async () => {
+  await renderEdits();
+
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
+
+test('lists a waiting edit with its property and text until it is sent', async () => {
+  const { setOnline, editCheckout } = await renderEdits();
+  setOnline(false);
+
+  await editCheckout({ body: 'Leave by ten.' });
+
+  expect(await screen.findByText('Check-out')).toBeOnTheScreen();
+  expect(screen.getByText('Casa Azul')).toBeOnTheScreen();
+  expect(screen.getByText('Leave by ten.')).toBeOnTheScreen();
+  setOnline(true);
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
+
+test('the banner leads to a rejected edit and its reason', async () => {
+  const { editCheckoutWithRefusal } = await renderEdits('/');
+  await editCheckoutWithRefusal({ body: 'Leave by ten.' });
+
+  await pressButton(/1 edit couldn't be saved/);
+
+  expect(await screen.findByText('This is too large to save.')).toBeOnTheScreen();
+});
+
+test('Retry sends a rejected edit', async () => {
+  const { property, editCheckoutWithRefusal } = await renderEdits();
+  await editCheckoutWithRefusal({ body: 'Leave by ten.' });
+
+  await pressButton('Retry: Check-out');
+
+  await screen.findByText('Everything is saved');
+  expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
+});
+
+test('a superseded edit keeps its text but offers no Retry', async () => {
+  const { editCheckout, editCheckoutWithRefusal } = await renderEdits();
+  await editCheckoutWithRefusal({ body: 'Leave by ten.' });
+
+  await editCheckout({ body: 'Leave by eleven.' });
+
+  await screen.findByText('A newer change replaced this one.');
+  expect(screen.getByText('Leave by ten.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Retry/ })).not.toBeOnTheScreen();
+});
+
+test('Edit opens the rejected text, and saving replaces the rejected edit', async () => {
+  const { services, property, editCheckoutWithRefusal } = await renderEdits();
+  await editCheckoutWithRefusal({ body: 'Leave by ten.' });
+  await screen.findByText('This is too large to save.');
+
+  await pressButton('Edit: Check-out');
+  await screen.findByDisplayValue('Leave by ten.');
+  await pressButton('Save');
+
+  await waitFor(() => expect(services.editQueue.store.getState().edits).toEqual([]));
+  expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
+});
+
+test('Discard asks first, and the edit is never sent', async () => {
+  const { setOnline, network, editCheckout } = await renderEdits();
+  setOnline(false);
+  await editCheckout({ body: 'Leave by ten.' });
+
+  await pressButton('Discard: Check-out');
+  const [dialog] = await screen.findAllByLabelText('Discard this edit?');
+  await userEvent.press(within(dialog).getByRole('button', { name: 'Discard' }));
+
+  await screen.findByText('Everything is saved');
+  expect(network.requests).not.toContainEqual(expect.stringMatching(/^PATCH/));
+});
+
+test('Send now says so when the server still cannot be reached', async () => {
+  const { setOnline, editCheckout } = await renderEdits();
+  setOnline(false);
+  await editCheckout({ body: 'Leave by ten.' });
+
+  await pressButton('Send now');
+
+  expect(await screen.findByText(/Can't reach Porchlight/)).toBeOnTheScreen();
+});
+
+test('explains that a failing server is being retried', async () => {
+  const { network, editCheckout } = await renderEdits();
+  network.intercept(async () => buildErrorResponse(503, 'service_unavailable'));
+
+  await editCheckout({ body: 'Leave by ten.' });
+
+  expect(await screen.findByText(/we keep trying/)).toBeOnTheScreen();
+});
+
+test('names a deleted item by the name that it had', async () => {
+  const { services, property, setOnline, enqueueEdit } = await renderEdits();
+  const itemId = await property.createPlace({ name: 'Secret cove' });
+  await act(() => services.guideCache.refreshGuide(property.id));
+  setOnline(false);
+
+  await enqueueEdit({ type: 'deletePlace', itemId });
+
+  expect(await screen.findByText('Secret cove')).toBeOnTheScreen();
+  expect(screen.getByText(/^Deleted/)).toBeOnTheScreen();
+});
+
+test('shows markup and placeholders in a title as typed', async () => {
+  const { setOnline, enqueueEdit } = await renderEdits();
+  const title = '<script> {{name}} $t(title)';
+  setOnline(false);
+
+  await enqueueEdit({ type: 'createSection', values: { id: randomUUID(), title } });
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('renders only the first cards of a long queue', async () => {
+  const { services, property, setOnline } = await renderEdits();
+  const edit = { type: 'updateProperty', propertyId: property.id, values: { name: 'Casa' } };
+  setOnline(false);
+
+  await act(() =>
+    Promise.all(Array.from({ length: 200 }, () => services.editQueue.enqueueEdit(edit))),
+  );
+
+  expect((await screen.findAllByText('Property details')).length).toBeLessThan(50);
+});
