@@ -33,7 +33,11 @@ class DatabaseSettings(BaseSettings):
         env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, hide_input_in_errors=True
     )
 
-    database_url: str = Field(default="sqlite:///porchlight.sqlite3", repr=False)
+    database_url: str = Field(
+        default="sqlite:///porchlight.sqlite3",
+        pattern=r"^(sqlite:///.|postgres(ql(\+psycopg)?)?://)",
+        repr=False,
+    )
 
 
 class Settings(DatabaseSettings):

@@ -9,12 +9,12 @@ from dev.fake_translator import FakeTranslator
 from dev.printing_mailer import PrintingMailer
 from dev.recording_notifier import RecordingKioskNotifier
 from porchlight.changes.notifier import InProcessKioskNotifier
+from porchlight.clock import get_current_time
 from porchlight.database import Database
 from porchlight.main import create_app
-from porchlight.migration import upgrade_database
-from porchlight.settings import Settings
 from tests.support.api import create_property, get_property_path, pair_kiosk, sign_up
-from tests.support.databases import create_empty_database, delete_all_rows
+from tests.support.databases import create_migrated_database, delete_all_rows
+from tests.support.settings import build_settings
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("seeded")
@@ -22,8 +22,7 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def migrated_database_url(tmp_path_factory):
-    with create_empty_database(tmp_path_factory.mktemp("database")) as url:
-        upgrade_database(url)
+    with create_migrated_database(tmp_path_factory.mktemp("database")) as url:
         yield url
 
 
@@ -36,13 +35,7 @@ def database_url(migrated_database_url):
 
 @pytest.fixture
 def settings(database_url):
-    return Settings(
-        database_url=database_url,
-        secret_key="test-secret-key-with-32-characters",
-        kiosk_directory=None,
-        bcrypt_rounds=4,
-        rate_limit_multiplier=1,
-    )
+    return build_settings(database_url)
 
 
 @pytest.fixture
@@ -106,3 +99,16 @@ def property_path(guide):
 @pytest.fixture
 def kiosk(host, property_path):
     return pair_kiosk(host, property_path)
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A frozen clock that `clock.shift(timedelta)` advances."""
+    time_machine.move_to(get_current_time(), tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def connect_from(app, client):
+    """Return a function that creates a client with the given IP address."""
+    return lambda address: TestClient(app, client=(address, 50000))

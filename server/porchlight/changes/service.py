@@ -20,9 +20,16 @@ class ChangeDiscardedError(Exception):
 
 
 def commit_content_change(
-    context: AppContext, property_id: UUID, change: Change, idempotency_key: str | None = None
+    context: AppContext,
+    property_id: UUID,
+    change: Change,
+    idempotency_key: str | None = None,
+    entity_id: UUID | None = None,
 ) -> None:
-    """Commit a change to what the TV shows, then notify the kiosk and start translation."""
+    """Commit a change to what the TV shows, then notify the kiosk and start translation.
+
+    `entity_id` declares that only this item changes, which spares checking the others' texts.
+    """
     has_pending_translations = False
 
     def change_content(session: Session, property: PropertyModel) -> None:
@@ -30,7 +37,7 @@ def commit_content_change(
         change(session, property)
         property.content_version = PropertyModel.content_version + 1
         session.flush()
-        has_pending_translations = reconcile_translations(session, property)
+        has_pending_translations = reconcile_translations(session, property, entity_id)
 
     commit_change(context, property_id, change_content, idempotency_key)
     if has_pending_translations:

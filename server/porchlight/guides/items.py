@@ -12,11 +12,12 @@ from porchlight.models import GuideItemModel
 from porchlight.occasions.models import OccasionModel
 from porchlight.photos.models import PhotoModel
 from porchlight.places.models import PlaceModel
+from porchlight.properties.models import PropertyModel
 from porchlight.sections.models import SectionModel
 
 ItemT = TypeVar("ItemT", bound=GuideItemModel)
 
-ITEM_MODELS = (SectionModel, PlaceModel, PhotoModel, OccasionModel)
+CLIENT_ID_MODELS = (PropertyModel, SectionModel, PlaceModel, PhotoModel, OccasionModel)
 
 
 def get_item(session: Session, model: type[ItemT], property_id: UUID, item_id: UUID) -> ItemT:
@@ -37,7 +38,9 @@ def count_items(
 
 def require_unused_id(session: Session, item_id: UUID) -> None:
     """Translations are keyed by item id, so an id is unique across all kinds of item."""
-    statement = union_all(*(select(model.id).where(model.id == item_id) for model in ITEM_MODELS))
+    statement = union_all(
+        *(select(model.id).where(model.id == item_id) for model in CLIENT_ID_MODELS)
+    )
     if session.scalar(statement) is not None:
         raise ApiError(ErrorCode.DUPLICATE_ID, f"id {item_id} is already in use")
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
@@ -24,7 +24,7 @@ from porchlight.sections.schemas import Section
 from porchlight.translations.presentation import load_translations
 
 # The statements are built once, because building one takes longer than executing it.
-PROPERTY_ID = bindparam("property_id")
+PROPERTY_ID = bindparam("property_id", type_=Uuid[UUID])
 NOW = bindparam("now", type_=UtcDateTime)
 
 ItemQueries = dict[str, Select[*tuple[Any, ...]]]

@@ -7,7 +7,7 @@ from porchlight.accounts.models import HostModel
 from porchlight.changes.service import is_replay, store_idempotency_key
 from porchlight.context import AppContext
 from porchlight.errors import ApiError, ErrorCode, InvalidTokenError, NotFoundError
-from porchlight.guides.items import require_photo
+from porchlight.guides.items import require_photo, require_unused_id
 from porchlight.guides.schemas import HostGuide
 from porchlight.guides.service import load_host_guide
 from porchlight.kiosks.models import KioskModel
@@ -53,11 +53,10 @@ def create_property(
         if session.get(HostModel, host_uid, with_for_update={"key_share": True}) is None:
             raise InvalidTokenError
         existing = session.get(PropertyModel, request.id)
-        if existing is None:
+        is_own = existing is not None and existing.owner_uid == host_uid
+        if not (is_own and is_replay(session, request.id, idempotency_key)):
             _insert_property(session, host_uid, request)
             store_idempotency_key(session, request.id, idempotency_key)
-        elif existing.owner_uid != host_uid or not is_replay(session, request.id, idempotency_key):
-            raise ApiError(ErrorCode.DUPLICATE_ID, f"id {request.id} is already in use")
     with context.database.begin_read() as session:
         return load_host_guide(session, request.id)
 
@@ -75,6 +74,7 @@ def delete_property(context: AppContext, property_id: UUID) -> None:
 
 
 def _insert_property(session: Session, host_uid: UUID, request: PropertyCreate) -> None:
+    require_unused_id(session, request.id)
     count_statement = select(func.count()).where(PropertyModel.owner_uid == host_uid)
     if session.execute(count_statement).scalar_one() >= MAX_PROPERTIES_PER_HOST:
         message = f"A host may have at most {MAX_PROPERTIES_PER_HOST} properties"

@@ -7,6 +7,7 @@ from uuid import uuid4
 from sqlalchemy import NullPool, create_engine, delete, func, select
 
 from porchlight.database import parse_database_url
+from porchlight.migration import upgrade_database
 from porchlight.models import Base
 
 POSTGRES_URL = os.environ.get("PORCHLIGHT_TEST_DATABASE_URL")
@@ -27,6 +28,13 @@ def create_empty_database(directory):
             yield url.set(database=name).render_as_string(hide_password=False)
         finally:
             connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def create_migrated_database(directory):
+    with create_empty_database(directory) as url:
+        upgrade_database(url)
+        yield url
 
 
 def delete_all_rows(database):

@@ -43,6 +43,9 @@ class ServerProcess:
 
     def __exit__(self, *exception):
         self.kill()
+        self.close()
+
+    def close(self):
         self.client.close()
         self._log_file.close()
 

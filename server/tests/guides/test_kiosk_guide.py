@@ -1,0 +1,79 @@
+from datetime import datetime
+
+from sqlalchemy import update
+
+from porchlight.properties.models import PropertyModel
+from tests.support.api import get_section_path, read_json
+from tests.support.full_guide import add_occasion, add_photo, add_place
+
+GUIDE_PATH = "/v1/kiosk/guide"
+PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
+
+
+def list_ids(kiosk, collection):
+    return {item["id"] for item in read_json(kiosk.get(GUIDE_PATH))[collection]}
+
+
+def test_guide_has_the_saved_wifi_password(host, guide, kiosk):
+    host.patch(get_section_path(guide, "wifi"), json={"wifiPassword": "sardinha"})
+
+    assert read_json(kiosk.get(GUIDE_PATH))["sections"][1]["wifiPassword"] == "sardinha"
+
+
+def test_guide_has_no_account_data(host, guide, kiosk):
+    text = kiosk.get(GUIDE_PATH).text
+
+    assert guide["property"]["ownerUid"] not in text
+    assert host.email not in text
+
+
+def test_guide_omits_hidden_sections(host, guide, kiosk):
+    host.patch(get_section_path(guide, "wifi"), json={"visible": False})
+
+    kinds = [section["kind"] for section in read_json(kiosk.get(GUIDE_PATH))["sections"]]
+
+    assert kinds == ["welcome", "checkout", "rules"]
+
+
+def test_guide_has_future_occasions_and_omits_ended_ones(host, property_path, kiosk):
+    future_id = add_occasion(host, property_path)
+    add_occasion(host, property_path, **PAST)
+
+    assert list_ids(kiosk, "occasions") == {future_id}
+
+
+def test_guide_has_the_photos_in_use(host, property_path, kiosk):
+    cover_id, place_photo_id, occasion_photo_id = (add_photo(host, property_path) for _ in range(3))
+    role_ids = {add_photo(host, property_path, role=role) for role in ("welcome", "slideshow")}
+    host.patch(property_path, json={"coverPhotoId": cover_id})
+    add_place(host, property_path, photoId=place_photo_id)
+    add_occasion(host, property_path, photoId=occasion_photo_id)
+
+    assert list_ids(kiosk, "photos") == {cover_id, place_photo_id, occasion_photo_id, *role_ids}
+
+
+def test_guide_omits_unused_photos(host, property_path, kiosk):
+    add_photo(host, property_path)
+    add_occasion(host, property_path, photoId=add_photo(host, property_path), **PAST)
+
+    assert list_ids(kiosk, "photos") == set()
+
+
+def test_unchanged_guide_is_answered_with_304(kiosk):
+    etag = kiosk.get(GUIDE_PATH).headers["ETag"]
+    kiosk.post("/v1/kiosk/heartbeat", json={"appliedVersion": 1})
+
+    response = kiosk.get(GUIDE_PATH, headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.content) == (304, b"")
+
+
+def test_etag_differs_when_a_restore_reuses_the_version(context, guide, kiosk):
+    etag = kiosk.get(GUIDE_PATH).headers["ETag"]
+    updated_at = datetime.fromisoformat(guide["property"]["updatedAt"])
+    with context.database.begin_write() as session:
+        session.execute(update(PropertyModel).values(name="Restored", updated_at=updated_at))
+
+    response = kiosk.get(GUIDE_PATH, headers={"If-None-Match": etag})
+
+    assert read_json(response)["property"]["name"] == "Restored"
