@@ -26,13 +26,14 @@ test('choosing what to copy', async ({ phone }) => {
   await expect(phone.getByText("can't hold more sections")).toBeVisible();
   await captureScreen(phone, 'copy/limit');
 
-  await holdRequests(phone, 'POST', COPY_URL);
-  await phone.tap(/^Copy \d+ items/);
-  await captureScreen(phone, 'copy/saving');
-
   await phone.setOffline(true);
   await expect(phone.getByText('Copying needs')).toBeVisible();
   await captureScreen(phone, 'copy/offline');
+
+  await phone.setOffline(false);
+  await holdRequests(phone, 'POST', COPY_URL);
+  await phone.tap(/^Copy \d+ items/);
+  await captureScreen(phone, 'copy/saving');
 });
 
 test('source without content', async ({ phone, host, property }) => {

@@ -1,4 +1,4 @@
-import { issuePairCode, sendControlRequest } from '../../dev/api-driver';
+import { DEMO_CREDENTIALS, issuePairCode, sendControlRequest } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
@@ -44,6 +44,11 @@ test('pairing', async ({ phone, property, server }) => {
 });
 
 test('paired kiosk', async ({ phone, property }) => {
+  const coverPhotoId = await property.createPhoto({ picture: 'cliff-house' });
+  await property.host.api.PATCH('/v1/properties/{propertyId}', {
+    params: property.params,
+    body: { coverPhotoId },
+  });
   await property.reportKioskSynced(await property.pairSimulatedKiosk());
   await phone.openProperty(property);
   await phone.tap('Kiosk');
@@ -53,9 +58,12 @@ test('paired kiosk', async ({ phone, property }) => {
   await phone.tap('Unpair');
   await expect(phone.getByText('Unpair this TV?')).toBeVisible();
   await captureScreen(phone, 'pairing/unpair');
+});
 
-  await phone.tap('Cancel');
-  await property.setKioskLastSeen(3 * 60 * 60);
+test('offline kiosk', async ({ phone }) => {
+  await phone.signIn(DEMO_CREDENTIALS);
+  await phone.tap('Altbau am Kanal');
+  await phone.tap('Kiosk');
   await expect(phone.getByText("The TV isn't responding")).toBeVisible();
   await captureScreen(phone, 'pairing/kiosk-offline');
 

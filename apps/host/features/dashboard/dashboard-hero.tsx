@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/icon-button';
 import { PhotoHero } from '@/components/photo-hero';
+import { SyncBadge } from '@/components/sync-badge';
 import { useKioskSyncBadge } from '@/features/kiosk/use-kiosk-badge';
 import { formatLocality } from '@/features/properties/format-locality';
 import { TranslationBadge } from '@/features/translations/translation-badge';
+import { useItemSyncStatus } from '@/lib/edit-queue/use-sync-status';
 import { useFormat } from '@/lib/format';
 import { usePhotoSource } from '@/lib/guide/use-image-source';
 
@@ -23,6 +25,7 @@ export function DashboardHero({ guide, nowMs }: Props): ReactElement {
   const { property, kiosk } = guide;
   const coverSource = usePhotoSource(property.id, property.coverPhotoId, 'full');
   const kioskBadge = useKioskSyncBadge(property.id, kiosk);
+  const syncStatus = useItemSyncStatus(property.id);
 
   return (
     <PhotoHero
@@ -40,6 +43,7 @@ export function DashboardHero({ guide, nowMs }: Props): ReactElement {
       }
     >
       <Badge {...kioskBadge} />
+      <SyncBadge state={syncStatus} />
       <TranslationBadge guide={guide} />
     </PhotoHero>
   );

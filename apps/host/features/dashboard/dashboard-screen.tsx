@@ -1,5 +1,5 @@
 import type { HostGuide } from '@porchlight/api-client';
-import { radii, spacing } from '@porchlight/theme';
+import { colors, radii, spacing } from '@porchlight/theme';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section-heading';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
+import { SurfaceProvider } from '@/components/surface';
 import { useTileSyncStatuses } from '@/lib/edit-queue/use-sync-status';
 import { useNow } from '@/lib/format';
 import { useProperties } from '@/lib/guide/use-properties';
@@ -98,15 +99,23 @@ function Dashboard({ guide, onRefresh }: DashboardProps): ReactElement {
 
 function DashboardSkeleton(): ReactElement {
   return (
-    <SkeletonGroup>
-      <Skeleton height={160} radius={radii.card} />
-      <Skeleton width={120} height={18} style={styles.skeletonHeading} />
-      <TileGrid>
-        {GUIDE_TILE_NAMES.map((name) => (
-          <TileSkeleton key={name} />
-        ))}
-      </TileGrid>
-    </SkeletonGroup>
+    <>
+      <View style={styles.skeletonHero}>
+        <SurfaceProvider value="navy">
+          <Skeleton width="50%" height={24} />
+          <Skeleton width="35%" height={12} />
+          <Skeleton width={128} height={26} radius={radii.full} />
+        </SurfaceProvider>
+      </View>
+      <SkeletonGroup>
+        <Skeleton width={120} height={18} />
+        <TileGrid>
+          {GUIDE_TILE_NAMES.map((name) => (
+            <TileSkeleton key={name} />
+          ))}
+        </TileGrid>
+      </SkeletonGroup>
+    </>
   );
 }
 
@@ -121,5 +130,13 @@ export function DashboardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.md, paddingBottom: spacing.xs },
-  skeletonHeading: { marginTop: spacing.sm },
+  skeletonHero: {
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    height: 184,
+    margin: -spacing.lg,
+    marginBottom: 0,
+    padding: spacing.lg,
+    backgroundColor: colors.navy,
+  },
 });

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 72,
+    minHeight: 74,
     paddingVertical: spacing.sm,
     paddingLeft: 10,
     paddingRight: 6,

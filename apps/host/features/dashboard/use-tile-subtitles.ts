@@ -48,7 +48,7 @@ export function useTileSubtitles(guide: HostGuide, nowMs: number): Record<TileNa
   }
 
   return {
-    welcome: describeSection('welcome', ({ title, body }) => title || getFirstLine(body)),
+    welcome: describeSection('welcome', () => t('subtitles.visible')),
     wifi: describeSection('wifi', ({ wifiSsid }) => wifiSsid),
     rules: describeSection('rules', ({ items, body }) =>
       items.length > 0 ? describeCount('rules', items.length) : getFirstLine(body),

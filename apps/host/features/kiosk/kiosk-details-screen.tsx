@@ -1,4 +1,4 @@
-import type { KioskStatus } from '@porchlight/api-client';
+import type { KioskStatus, Property } from '@porchlight/api-client';
 import { spacing } from '@porchlight/theme';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -6,11 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Divider } from '@/components/divider';
-import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { OfflineNotice } from '@/components/offline-notice';
@@ -22,6 +20,7 @@ import { useFormat, useNow } from '@/lib/format';
 import { getErrorMessage } from '@/lib/forms/error-messages';
 import { useServices } from '@/lib/services/services-context';
 
+import { KioskSummary } from './kiosk-summary';
 import { TvAddressCard } from './tv-address-card';
 import { useKioskSyncBadge } from './use-kiosk-badge';
 
@@ -35,22 +34,22 @@ function Detail({ label, value }: { label: string; value: string }): ReactElemen
 }
 
 interface Props {
-  propertyId: string;
+  property: Property;
   kiosk: KioskStatus;
   onRefresh: () => Promise<void>;
 }
 
-export function KioskDetailsScreen({ propertyId, kiosk, onRefresh }: Props): ReactElement {
+export function KioskDetailsScreen({ property, kiosk, onRefresh }: Props): ReactElement {
   const { t } = useTranslation('kiosk');
   const { properties } = useServices();
   const isOnline = useIsOnline();
   const format = useFormat();
   const nowMs = useNow();
-  const badge = useKioskSyncBadge(propertyId, kiosk);
+  const badge = useKioskSyncBadge(property.id, kiosk);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const unpairing = useMutation({
-    mutationFn: () => properties.unpairKiosk(propertyId),
+    mutationFn: () => properties.unpairKiosk(property.id),
     onSuccess: () => showSuccessMessage(t('unpair.success')),
   });
 
@@ -62,16 +61,7 @@ export function KioskDetailsScreen({ propertyId, kiosk, onRefresh }: Props): Rea
   return (
     <Screen title={t('details.title')} onRefresh={onRefresh}>
       <Card isPadded={false}>
-        <View style={styles.summary}>
-          <IconDisc name="tv-outline" size={80} />
-          <Text variant="title" align="center">
-            {kiosk.deviceName}
-          </Text>
-          <View>
-            <Badge {...badge} />
-          </View>
-        </View>
-        <Divider />
+        <KioskSummary property={property} deviceName={kiosk.deviceName} badge={badge} />
         <Detail
           label={t('details.lastSeen')}
           value={format.formatRelativeTime(kiosk.lastSeenAt, nowMs)}
@@ -99,7 +89,7 @@ export function KioskDetailsScreen({ propertyId, kiosk, onRefresh }: Props): Rea
           icon="swap-horizontal"
           title={t('details.replace')}
           disabled={!isOnline}
-          onPress={() => router.push(`/properties/${propertyId}/replace-kiosk`)}
+          onPress={() => router.push(`/properties/${property.id}/replace-kiosk`)}
         />
         <Divider />
         <ListRow
@@ -130,7 +120,6 @@ export function KioskDetailsScreen({ propertyId, kiosk, onRefresh }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md, padding: spacing.xl2 },
   detail: {
     flexDirection: 'row',
     flexWrap: 'wrap',

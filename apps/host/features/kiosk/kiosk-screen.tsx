@@ -12,11 +12,7 @@ export function KioskScreen(): ReactElement {
     <GuideBoundary title={t('details.title')}>
       {(guide, refetch) =>
         guide.kiosk ? (
-          <KioskDetailsScreen
-            propertyId={guide.property.id}
-            kiosk={guide.kiosk}
-            onRefresh={refetch}
-          />
+          <KioskDetailsScreen property={guide.property} kiosk={guide.kiosk} onRefresh={refetch} />
         ) : (
           <PairKioskScreen guide={guide} />
         )

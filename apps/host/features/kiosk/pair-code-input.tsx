@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 62,
-    borderRadius: radii.card,
+    borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,

@@ -119,12 +119,15 @@ export function PairKioskScreen({ guide: { property, kiosk }, onPaired }: Props)
       )}
       <OfflineNotice message={t('pair.offline')} />
       {kiosk && <Notice tone="info" message={t('pair.replaces', { name: kiosk.deviceName })} />}
-      <TvAddressCard />
+      <View style={styles.help}>
+        <TvAddressCard />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.sm, paddingBottom: spacing.xs },
+  help: { flexGrow: 1, justifyContent: 'flex-end' },
   picture: { alignItems: 'center', paddingVertical: spacing.md },
 });

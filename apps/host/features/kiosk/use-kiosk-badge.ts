@@ -8,7 +8,7 @@ import { usePropertySyncStatus } from '@/lib/edit-queue/use-sync-status';
 
 type KioskState = 'notPaired' | 'unknown' | 'offline' | 'online' | 'updating' | 'synced';
 
-interface KioskBadge {
+export interface KioskBadge {
   state: KioskState;
   tone: Tone;
   icon: IconName;

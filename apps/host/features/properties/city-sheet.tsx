@@ -6,12 +6,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
-import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
-import { ListSkeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { TypeAheadResults } from '@/components/type-ahead-results';
 
 import { SearchField } from './search-field';
 import { useCitySearch } from './use-city-search';
@@ -25,29 +23,12 @@ function CityResults({ query, onSelect }: CityResultsProps): ReactElement {
   const { t } = useTranslation('properties');
   const search = useCitySearch(query);
 
-  switch (search.status) {
-    case 'offline':
-      return (
-        <EmptyState art="offline" title={t('city.offlineTitle')} message={t('city.offline')} />
-      );
-    case 'idle':
-      return <EmptyState art="places" title={t('city.idleTitle')} message={t('city.idle')} />;
-    case 'loading':
-      return <ListSkeleton />;
-    case 'failed':
-      return (
-        <ErrorState title={t('city.errorTitle')} error={search.error} onRetry={search.retry} />
-      );
-    case 'loaded':
-      if (search.cities.length === 0) {
-        return (
-          <EmptyState art="search" title={t('city.noMatchTitle')} message={t('city.noMatch')} />
-        );
-      }
-      return (
+  return (
+    <TypeAheadResults search={search} getText={(name) => t(`city.${name}`)}>
+      {(cities) => (
         <>
           <Card isPadded={false}>
-            {search.cities.map((city, index) => (
+            {cities.map((city, index) => (
               <Fragment key={`${city.name} ${city.lat} ${city.lng}`}>
                 {index > 0 && <Divider />}
                 <ListRow
@@ -64,8 +45,9 @@ function CityResults({ query, onSelect }: CityResultsProps): ReactElement {
             {t('city.attribution')}
           </Text>
         </>
-      );
-  }
+      )}
+    </TypeAheadResults>
+  );
 }
 
 function CitySearchForm({ onSelect }: Pick<CityResultsProps, 'onSelect'>): ReactElement {

@@ -106,6 +106,7 @@ export function PropertyFields({ form }: Props): ReactElement {
         control={form.control}
         name="name"
         label={t('name.label')}
+        placeholder={t('name.placeholder')}
         hint={t('name.hint')}
         icon="home-outline"
         autoCapitalize="words"
