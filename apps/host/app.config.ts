@@ -23,10 +23,12 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: 1,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // Waiting edits can hold Wi-Fi passwords and door codes.
     allowBackup: false,

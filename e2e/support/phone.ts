@@ -59,6 +59,24 @@ export class Phone {
     await this.page.getByRole('button', { name: pattern }).click();
   }
 
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Drags a list row by its handle onto another row, and waits until it is dropped there. */
+  async dragRow(label: string, targetLabel: string): Promise<void> {
+    const handle = this.page.getByRole('button', { name: `Reorder ${label}` });
+    const target = this.page.getByRole('button', { name: `Reorder ${targetLabel}` });
+    await handle.hover();
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await this.page.mouse.down();
+    // The list starts the drag in a render after the press, which enlarges the row.
+    await expect.poll(async () => (await handle.boundingBox())!.width).toBeGreaterThan(width);
+    await this.page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+    await this.page.mouse.up();
+    await expect.poll(async () => (await handle.boundingBox())!.width).toBe(width);
+  }
+
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
   }

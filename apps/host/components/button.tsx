@@ -21,8 +21,14 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function useAppearance(variant: Variant): { labelColor: string; frame: ViewStyle } {
+function useAppearance(
+  variant: Variant,
+  isDisabled: boolean,
+): { labelColor: string; frame: ViewStyle } {
   const palette = usePalette();
+  if (isDisabled && (variant === 'primary' || variant === 'danger')) {
+    return { labelColor: palette.muted, frame: { backgroundColor: palette.border } };
+  }
   switch (variant) {
     case 'primary':
       return { labelColor: colors.navy, frame: styles.primary };
@@ -51,7 +57,7 @@ export function Button({
   'aria-label': accessibleName = label,
   style,
 }: Props): ReactElement {
-  const { labelColor, frame } = useAppearance(variant);
+  const { labelColor, frame } = useAppearance(variant, disabled);
   const isTextOnly = variant === 'text' || variant === 'dangerText';
   const hasLargeLabel = size === 'large' && !isTextOnly;
 
@@ -95,7 +101,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 0,
   },
-  disabled: { opacity: 0.45, boxShadow: [] },
+  disabled: { opacity: 0.55 },
   label: { flexShrink: 1 },
   largeLabel: { fontFamily: fonts.bold, fontSize: fontSizes.lg, letterSpacing: -0.2 },
 });

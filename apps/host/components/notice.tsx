@@ -1,9 +1,9 @@
-import { radii, spacing, tones, type Tone } from '@porchlight/theme';
+import { radii, spacing, type Tone } from '@porchlight/theme';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
-import { SurfaceProvider } from './surface';
+import { useToneColors } from './surface';
 import { Text } from './text';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -25,7 +25,7 @@ interface Props {
 }
 
 export function Notice({ tone, title, message, icon, children }: Props): ReactElement {
-  const { text, fill } = tones[tone];
+  const { text, fill } = useToneColors(tone);
   const isError = tone === 'error';
 
   useEffect(() => {
@@ -33,24 +33,22 @@ export function Notice({ tone, title, message, icon, children }: Props): ReactEl
   }, [isError, message]);
 
   return (
-    <SurfaceProvider value="light">
-      <View style={[styles.notice, { backgroundColor: fill }]}>
-        <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tint={text} />
-        <View style={styles.body}>
-          <View accessible role={isError ? 'alert' : 'status'} style={styles.texts}>
-            {title !== undefined && (
-              <Text variant="captionStrong" style={{ color: text }}>
-                {title}
-              </Text>
-            )}
-            <Text variant="caption" style={{ color: text }}>
-              {message}
+    <View style={[styles.notice, { backgroundColor: fill }]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tint={text} />
+      <View style={styles.body}>
+        <View accessible role={isError ? 'alert' : 'status'} style={styles.texts}>
+          {title !== undefined && (
+            <Text variant="captionStrong" style={{ color: text }}>
+              {title}
             </Text>
-          </View>
-          {children ? <View style={styles.actions}>{children}</View> : null}
+          )}
+          <Text variant="caption" style={{ color: text }}>
+            {message}
+          </Text>
         </View>
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
-    </SurfaceProvider>
+    </View>
   );
 }
 

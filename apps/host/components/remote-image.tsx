@@ -4,6 +4,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
+
 import { Landscape } from './art/landscape';
 import { Icon, type IconName } from './icon';
 
@@ -39,8 +41,10 @@ export function RemoteImage({
   placeholderSeed,
   style,
 }: RemoteImageProps): ReactElement {
-  const [failedUri, setFailedUri] = useState<string>();
-  const hasPlaceholder = !source || source.uri === failedUri;
+  const isOnline = useIsOnline();
+  // A failure holds only for the connection state that it happened in, so reconnecting retries.
+  const attemptKey = `${isOnline} ${source?.uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   const placeholder = placeholderIcon ? (
     <IconPlaceholder icon={placeholderIcon} />
   ) : (
@@ -49,16 +53,17 @@ export function RemoteImage({
 
   return (
     <View style={[styles.frame, contentFit === 'cover' && styles.loading, style]}>
-      {hasPlaceholder && placeholder}
-      {source && (
+      {!source || attemptKey === failedAttemptKey ? (
+        placeholder
+      ) : (
         <Image
           source={source}
           accessible={alt !== ''}
           accessibilityLabel={alt}
           contentFit={contentFit}
           transition={motion.fastMs}
-          onLoad={() => setFailedUri(undefined)}
-          onError={() => setFailedUri(source.uri)}
+          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,8 +1,9 @@
 import { sizes, spacing } from '@porchlight/theme';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { useDeviceAdapters } from '@/lib/device-adapters';
 import { playTapHaptic } from '@/lib/haptics';
@@ -10,6 +11,9 @@ import { playTapHaptic } from '@/lib/haptics';
 import { Icon } from './icon';
 import { useListProps } from './use-list-props';
 import type { RefreshHandler } from './use-refresh-control';
+
+/** In screen heights. The default of 21 would load about 80 thumbnails at once. */
+const WINDOW_SIZE = 7;
 
 interface DragHandleProps {
   label: string;
@@ -65,6 +69,7 @@ interface Props<Item> {
   footer?: ReactElement;
   empty?: ReactElement;
   onRefresh?: RefreshHandler;
+  listRef?: Ref<FlatList<Item>>;
 }
 
 export function ReorderableList<Item>({
@@ -77,6 +82,7 @@ export function ReorderableList<Item>({
   footer,
   empty,
   onRefresh,
+  listRef,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const { dragActivationDistance } = useDeviceAdapters();
@@ -114,7 +120,9 @@ export function ReorderableList<Item>({
   return (
     <DraggableFlatList
       {...listProps}
+      ref={listRef}
       data={items}
+      windowSize={WINDOW_SIZE}
       keyExtractor={getKey}
       renderItem={renderRow}
       activationDistance={dragActivationDistance}

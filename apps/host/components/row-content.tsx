@@ -9,6 +9,8 @@ import { Text } from './text';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Truncates the subtitle. By default it wraps. */
+  subtitleLineCount?: number;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -19,6 +21,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   leading,
   trailing,
@@ -33,7 +36,7 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import { colors, tones } from '@porchlight/theme';
+import { colors, tones, type Tone } from '@porchlight/theme';
 import { createContext, useContext } from 'react';
 
 /** The background that a component is drawn on. */
@@ -41,6 +41,12 @@ const NAVY_PALETTE: Palette = {
 const SurfaceContext = createContext<Surface>('light');
 
 export const SurfaceProvider = SurfaceContext.Provider;
+
+/** Returns a status's text and fill. On navy, the pale fills of `tones` would glare. */
+export function useToneColors(tone: Tone): { text: string; fill: string } {
+  if (useContext(SurfaceContext) === 'light') return tones[tone];
+  return { text: NAVY_PALETTE[tone === 'neutral' ? 'primary' : tone], fill: colors.navyDark };
+}
 
 /** Returns the colours that are legible on the nearest `SurfaceProvider`'s background. */
 export function usePalette(): Palette {

@@ -18,6 +18,7 @@ export function UnsavedChangesDialog({ guard }: { guard: UnsavedChangesGuard }):
       cancelLabel={t('unsavedChanges.keepEditing')}
       onConfirm={guard.discardChanges}
       onCancel={guard.keepEditing}
+      onHidden={guard.resumeNavigation}
     />
   );
 }

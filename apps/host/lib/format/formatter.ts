@@ -23,6 +23,7 @@ export interface FormatterOptions {
 export interface Formatter {
   formatDate: InstantFormatter;
   formatTime: InstantFormatter;
+  /** Includes the year unless it is the current one. */
   formatDateTime: InstantFormatter;
   formatWeekday: InstantFormatter;
   /** Describes a past instant. One after `nowMs`, which clock skew can cause, is "just now". */
@@ -39,19 +40,38 @@ export function formatWaitDuration(t: TFunction, seconds: number): string {
   return t('duration.hours', { count: Math.ceil(minutes / 60) });
 }
 
+function has24HourClock(localeTag: string): boolean {
+  return !new Intl.DateTimeFormat(localeTag, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 export function createFormatter({
   t,
   localeTag,
   uses24HourClock,
   usesMiles,
 }: FormatterOptions): Formatter {
-  const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
-  if (uses24HourClock !== null) timeOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
+  const timeOptions: Intl.DateTimeFormatOptions =
+    (uses24HourClock ?? has24HourClock(localeTag))
+      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const dayOptions: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
 
   function createInstantFormatter(options: Intl.DateTimeFormatOptions): InstantFormatter {
     return (instant, timeZone) =>
       new Intl.DateTimeFormat(localeTag, { ...options, timeZone }).format(new Date(instant));
+  }
+
+  function formatDateTime(instant: Instant, timeZone?: string): string {
+    const formatYear = createInstantFormatter({ year: 'numeric' });
+    const isThisYear = formatYear(instant, timeZone) === formatYear(Date.now(), timeZone);
+    const year = isThisYear ? undefined : 'numeric';
+    const format = createInstantFormatter({
+      weekday: 'short',
+      ...dayOptions,
+      year,
+      ...timeOptions,
+    });
+    return format(instant, timeZone);
   }
 
   function formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
@@ -80,7 +100,7 @@ export function createFormatter({
   return {
     formatDate: createInstantFormatter({ ...dayOptions, year: 'numeric' }),
     formatTime: createInstantFormatter(timeOptions),
-    formatDateTime: createInstantFormatter({ weekday: 'short', ...dayOptions, ...timeOptions }),
+    formatDateTime,
     formatWeekday: createInstantFormatter({ weekday: 'long' }),
     formatRelativeTime,
     formatNumber,

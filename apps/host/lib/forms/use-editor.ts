@@ -1,4 +1,4 @@
-import type { HostGuide } from '@porchlight/api-client';
+import { ApiError, type HostGuide } from '@porchlight/api-client';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -34,6 +34,8 @@ interface EditorOptions<Values> {
   buildEdit: (draft: { itemId: string; values: Values; changes: Partial<Values> }) => Edit;
   /** Needed only where the form's field names differ from the request's. */
   getFieldName?: FieldNameMapper;
+  /** Runs when the server refuses the save, before the form shows the error. */
+  onRefused?: (error: ApiError) => void;
   /** Navigates away after a save. Without it, the editor stays open. */
   onSaved?: (itemId: string) => void;
 }
@@ -59,7 +61,7 @@ function applyRejectedEdit(guide: HostGuide, rejectedEdit: QueuedEdit | undefine
 export function useEditor<Values extends FieldValues>(
   options: EditorOptions<Values>,
 ): Editor<Values> {
-  const { guide, selectValues, buildEdit, getFieldName, onSaved } = options;
+  const { guide, selectValues, buildEdit, getFieldName, onRefused, onSaved } = options;
   const { t } = useTranslation();
   const { editQueue } = useServices();
   const navigation = useNavigation();
@@ -111,12 +113,20 @@ export function useEditor<Values extends FieldValues>(
   // A save that meets a 401 is already in the queue, so its text needs no second copy.
   useDraftRecovery(form, () => (isSaving ? undefined : getChanges()));
 
+  async function submitEdit(edit: Edit): Promise<'saved' | 'queued'> {
+    const replacesEditId = rejectedEdit?.edit.type === edit.type ? rejectedEdit.id : undefined;
+    if (isUpdate(edit) && areValuesEqual(edit.values, {}) && !replacesEditId) return 'saved';
+    try {
+      return await editQueue.submitEdit(edit, { replacesEditId });
+    } catch (error) {
+      if (error instanceof ApiError) onRefused?.(error);
+      throw error;
+    }
+  }
+
   async function submitValues(values: Values): Promise<void> {
     Keyboard.dismiss();
-    const edit = buildDraftEdit();
-    const replacesEditId = rejectedEdit?.edit.type === edit.type ? rejectedEdit.id : undefined;
-    const isEmpty = isUpdate(edit) && areValuesEqual(edit.values, {}) && !replacesEditId;
-    const outcome = isEmpty ? 'saved' : await editQueue.submitEdit(edit, { replacesEditId });
+    const outcome = await submitEdit(buildDraftEdit());
     baselineRef.current = values;
     showSuccessMessage(t(`editor.${outcome}`));
     if (onSaved && navigation.isFocused()) guard.leave(() => onSaved(itemId));

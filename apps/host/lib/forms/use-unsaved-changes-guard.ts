@@ -7,6 +7,8 @@ export interface UnsavedChangesGuard {
   isConfirming: boolean;
   discardChanges: () => void;
   keepEditing: () => void;
+  /** Call it once the question is off the screen: iOS cannot pop a screen that shows a modal. */
+  resumeNavigation: () => void;
   /** Runs `navigate` without asking, for leaving after a save or a delete. */
   leave: (navigate: () => void) => void;
 }
@@ -14,12 +16,17 @@ export interface UnsavedChangesGuard {
 /** Holds back the header's back button, Android's back button and the iOS swipe while dirty. */
 export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const blockedActionRef = useRef<NavigationAction | null>(null);
   const isLeavingRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isLeavingRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isLeavingRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      blockedActionRef.current = data.action;
+      setIsConfirming(true);
+    }
   });
 
   useEffect(() => {
@@ -28,12 +35,15 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   }, [isDirty]);
 
   return {
-    isConfirming: blockedAction !== null,
-    discardChanges: () => {
-      setBlockedAction(null);
-      if (blockedAction) navigation.dispatch(blockedAction);
+    isConfirming,
+    discardChanges: () => setIsConfirming(false),
+    keepEditing: () => {
+      blockedActionRef.current = null;
+      setIsConfirming(false);
     },
-    keepEditing: () => setBlockedAction(null),
+    resumeNavigation: () => {
+      if (blockedActionRef.current && !isConfirming) navigation.dispatch(blockedActionRef.current);
+    },
     leave: (navigate) => {
       isLeavingRef.current = true;
       navigate();

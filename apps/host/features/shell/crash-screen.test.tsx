@@ -1,0 +1,20 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { AccountScreen } from '@/features/account/account-screen';
+import { renderApp, signUpHost } from '@/test-support/render-app';
+
+jest.mock('@/features/account/account-screen', () => ({ AccountScreen: jest.fn() }));
+
+test('Retry recovers from a render error without a new sign-in', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.mocked(AccountScreen).mockImplementation(() => {
+    throw new Error('Render failed');
+  });
+  await renderApp({ host: await signUpHost(), route: '/account' });
+  await screen.findByText('Something went wrong');
+  jest.mocked(AccountScreen).mockImplementation(() => <></>);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Account')).toBeOnTheScreen();
+});
