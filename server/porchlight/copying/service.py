@@ -1,4 +1,5 @@
 from collections.abc import Hashable
+from dataclasses import asdict
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
@@ -62,10 +63,10 @@ def _copy_sections(
     for original in originals:
         copy = copier.prepare_copy(original.id)
         text = copy.source
-        update = _validate_text(SectionUpdate, original.id, vars(text) | {"items": [*text.items]})
+        update = _validate_text(SectionUpdate, original.id, asdict(text))
         section = counterparts.pop(_get_section_key(original.kind, text.title), None)
         if section is None:
-            request = SectionCreate(id=uuid4(), title=text.title or original.title)
+            request = SectionCreate(id=uuid4(), title=text.title)
             create_section(session, property, request)
             section = session.get_one(SectionModel, request.id)
         elif not GuideText(section.title, section.body, tuple(section.items)).is_blank:

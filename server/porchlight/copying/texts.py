@@ -58,10 +58,12 @@ class TextCopier:
             manual_texts[self._origin.source_lang] = source
             manual_texts.pop(self._target.source_lang, None)
             row = rows[self._target.source_lang]
-            if row.text.is_blank or row.is_source_changed:
+            if row.is_source_changed or _list_filled_fields(row.text) != _list_filled_fields(
+                source
+            ):
                 raise ApiError(
                     ErrorCode.COPY_TRANSLATION_UNAVAILABLE,
-                    f"Item {entity_id} has no current translation into {row.lang}",
+                    f"Item {entity_id} has no complete, current translation into {row.lang}",
                 )
             source = row.text
 
@@ -100,3 +102,8 @@ class TextCopier:
         for span in reversed(merge_spans(text, spans)):
             text = text[: span.start] + REDACTION_MARK + text[span.end :]
         return text
+
+
+def _list_filled_fields(text: GuideText) -> list[str]:
+    fields = {"title": text.title, "body": text.body, "items": "".join(text.items)}
+    return [name for name, value in fields.items() if value.strip()]

@@ -87,7 +87,9 @@ class PhotonPlaceProvider:
 
     async def search_cities(self, query: str, accept_language: str | None) -> list[ProviderCity]:
         # Photon answers 400 to a `lang` that was not imported, but negotiates Accept-Language.
-        headers = {"Accept-Language": accept_language} if accept_language else {}
+        headers = {}
+        if accept_language and accept_language.isascii():
+            headers["Accept-Language"] = accept_language
         features = await self._search(httpx.QueryParams(q=query, layer=CITY_LAYERS), headers)
         return [
             ProviderCity(
@@ -135,10 +137,12 @@ class PhotonPlaceProvider:
                 headers=headers,
                 timeout=TIMEOUT,
             )
-            response.raise_for_status()
+            if not response.is_success:
+                raise PlaceProviderError(f"Photon returned status {response.status_code}")
             return _FeatureCollection.model_validate_json(response.content).features
         except (httpx.HTTPError, ValidationError) as error:
-            raise PlaceProviderError(f"Photon request failed: {error!r}") from error
+            # The error's message can quote the host's query, and this one is logged.
+            raise PlaceProviderError(f"Photon request failed: {type(error).__name__}") from error
 
 
 def _parse_place(feature: _Feature) -> ProviderPlace | None:

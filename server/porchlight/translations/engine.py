@@ -74,8 +74,8 @@ class TranslationEngine:
         translated_phrases = await self._request_intact_translations(phrases)
         if damaged_phrases := set(phrases) - translated_phrases.keys():
             raise TranslatorError(
-                f"{len(damaged_phrases)} phrases came back empty or with a value that the source "
-                f"lacks (target_lang={self.target_lang})"
+                f"{len(damaged_phrases)} translated phrases failed verification "
+                f"(target_lang={self.target_lang})"
             )
 
         def translate_fragment(fragment: str) -> str:

@@ -11,6 +11,7 @@ from dataclasses import dataclass
 from itertools import count
 
 from porchlight.languages import Language
+from porchlight.schemas import CONTROL_CHARACTER_EXCEPT_TAB
 from porchlight.translations.number_words import find_spelled_numbers
 from porchlight.translations.protected_values import (
     ADDRESS_PATTERN,
@@ -23,6 +24,9 @@ from porchlight.translations.protected_values import (
 )
 
 MASK_PATTERN = re.compile(r"\bV[0-9]+Z\b", re.IGNORECASE)
+# A model sometimes repeats a word hundreds of times.
+MAX_GROWTH_FACTOR = 3
+MAX_GROWTH_MARGIN = 40
 
 _LIST_MARKER_PATTERN = re.compile(r"\s*(?:[•·]|(?:[-*>\u2013\u2014]+|\d{1,2}[.)])\s)")
 # Values that only these characters separate form one value, as in "+1 (212) 555-0100".
@@ -78,22 +82,33 @@ def is_translation_intact(template: str, translation: str, source_lang: Language
     """
     if MASK_PATTERN.findall(translation.upper()) != MASK_PATTERN.findall(template):
         return False
-    source_fragments = MASK_PATTERN.split(template)
-    fragments = MASK_PATTERN.split(translation)
-    prose = " ".join(fragments)
+    prose = MASK_PATTERN.sub(" ", translation)
+    return (
+        contains_letter(prose)
+        and len(translation) <= MAX_GROWTH_FACTOR * len(template) + MAX_GROWTH_MARGIN
+        and set(CONTROL_CHARACTER_EXCEPT_TAB.findall(translation)) <= set(template)
+        and not _EXTENDED_MASK_PATTERN.search(translation)
+        and not _has_invented_value(template, prose, source_lang)
+        and not _has_fused_values(template, translation)
+    )
+
+
+def _has_invented_value(template: str, prose: str, source_lang: Language) -> bool:
     numbers = set(re.findall(r"\d+", prose))
-    has_invented_value = (
-        (numbers and not numbers <= find_spelled_numbers(template, source_lang))
-        or EMOJI_PATTERN.search(prose)
-        or ADDRESS_PATTERN.search(prose)
-        or _EXTENDED_MASK_PATTERN.search(translation)
+    if numbers and not numbers <= find_spelled_numbers(template, source_lang):
+        return True
+    return bool(EMOJI_PATTERN.search(prose) or ADDRESS_PATTERN.search(prose))
+
+
+def _has_fused_values(template: str, translation: str) -> bool:
+    """Without the words or the space between them, 10 and 12 would read as "10.12"."""
+    source_gaps = MASK_PATTERN.split(template)[1:-1]
+    gaps = MASK_PATTERN.split(translation)[1:-1]
+    return any(
+        (contains_letter(source_gap) and not contains_letter(gap))
+        or (" " in source_gap and not re.search(r"\s", gap))
+        for source_gap, gap in zip(source_gaps, gaps, strict=True)
     )
-    # Without the words between them, "10 to 12" would read as one value, such as "10.12".
-    has_fused_values = any(
-        contains_letter(source_gap) and not contains_letter(gap)
-        for source_gap, gap in zip(source_fragments[1:-1], fragments[1:-1], strict=True)
-    )
-    return contains_letter(prose) and not has_invented_value and not has_fused_values
 
 
 def merge_spans(line: str, spans: Iterable[ValueSpan]) -> list[ValueSpan]:

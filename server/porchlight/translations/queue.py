@@ -120,7 +120,7 @@ def _commit_outcome(context: AppContext, job: TranslationJob, values: dict[str, 
 
     # The property may have been deleted while the translator was working.
     with suppress(NotFoundError):
-        commit_content_change(context, job.property_id, store_outcome)
+        commit_content_change(context, job.property_id, store_outcome, entity_id=job.entity_id)
 
 
 def _release_job(session: Session, job: TranslationJob, values: dict[str, Any]) -> bool:

@@ -22,6 +22,7 @@ from porchlight.translations.source_text import (
 from porchlight.translations.sources import load_protection_context, load_source_texts
 
 RowKey = tuple[UUID, Language]
+StateRow = Row[*tuple[Any, ...]]
 ColumnValues = dict[str, Any]
 
 
@@ -45,16 +46,31 @@ def build_pending_values() -> ColumnValues:
     }
 
 
-def reconcile_translations(session: Session, property: PropertyModel) -> bool:
+def reconcile_translations(
+    session: Session, property: PropertyModel, entity_id: UUID | None = None
+) -> bool:
     """Queue outdated automatic entries, flag outdated manual ones, and delete unneeded ones.
 
-    Returns whether the property has pending entries.
+    `entity_id` limits the work to one item. Returns whether the property has pending entries.
     """
     context = load_protection_context(session, property.id)
-    sources = load_source_texts(session, property.id)
-    rows = _load_rows(session, property.id)
+    sources = load_source_texts(session, property.id, entity_id)
+    rows = _load_rows(session, property.id, entity_id)
     keys_with_lost_terms = _find_keys_with_lost_terms(session, sources, context)
+    changes = _plan_changes(sources, rows, context, keys_with_lost_terms)
+    _apply_changes(session, property.id, changes)
+    pending_rows = select(TranslationModel.entity_id).filter_by(
+        property_id=property.id, state=TranslationState.PENDING
+    )
+    return session.execute(pending_rows.limit(1)).first() is not None
 
+
+def _plan_changes(
+    sources: dict[UUID, GuideText],
+    rows: dict[RowKey, StateRow],
+    context: ProtectionContext,
+    keys_with_lost_terms: set[RowKey],
+) -> _Changes:
     changes = _Changes(deletes=[key for key in rows if key[0] not in sources])
     for entity_id, source in sources.items():
         source_hash = compute_source_hash(source)
@@ -66,8 +82,7 @@ def reconcile_translations(session: Session, property: PropertyModel) -> bool:
             origin = {"source_hash": source_hash, "source_lang": context.source_lang}
             if row is None:
                 if is_needed:
-                    owner = {"property_id": property.id}
-                    changes.inserts.append(key | owner | origin | build_pending_values())
+                    changes.inserts.append(key | origin | build_pending_values())
             elif row.state is TranslationState.MANUAL:
                 flags = {"is_inactive": not is_needed} | _compare_sources(row, source, context)
                 if any(getattr(row, name) != value for name, value in flags.items()):
@@ -78,15 +93,12 @@ def reconcile_translations(session: Session, property: PropertyModel) -> bool:
                 changes.updates.append(key | origin | build_pending_values() | {"line_cache": {}})
             elif row.source_hash != source_hash or (entity_id, lang) in keys_with_lost_terms:
                 changes.updates.append(key | origin | build_pending_values())
-
-    _apply_changes(session, changes)
-    pending_rows = select(TranslationModel.entity_id).filter_by(
-        property_id=property.id, state=TranslationState.PENDING
-    )
-    return session.execute(pending_rows.limit(1)).first() is not None
+    return changes
 
 
-def _load_rows(session: Session, property_id: UUID) -> dict[RowKey, Row[*tuple[Any, ...]]]:
+def _load_rows(
+    session: Session, property_id: UUID, entity_id: UUID | None
+) -> dict[RowKey, StateRow]:
     statement = select(
         TranslationModel.entity_id,
         TranslationModel.lang,
@@ -98,11 +110,13 @@ def _load_rows(session: Session, property_id: UUID) -> dict[RowKey, Row[*tuple[A
         TranslationModel.has_outdated_values,
         TranslationModel.is_inactive,
     ).filter_by(property_id=property_id)
-    return {(row.entity_id, row.lang): row for row in session.execute(statement)}
+    if entity_id is not None:
+        statement = statement.filter_by(entity_id=entity_id)
+    return {(row.entity_id, row.lang): row for row in session.connection().execute(statement)}
 
 
 def _compare_sources(
-    manual_row: Row[*tuple[Any, ...]], source: GuideText, context: ProtectionContext
+    manual_row: StateRow, source: GuideText, context: ProtectionContext
 ) -> ColumnValues:
     is_source_changed = manual_row.source_hash != compute_source_hash(source)
     return {
@@ -142,11 +156,11 @@ def _find_terms(source: GuideText, context: ProtectionContext) -> set[str]:
     return {term for term in terms if len(term.splitlines()) == 1}
 
 
-def _apply_changes(session: Session, changes: _Changes) -> None:
+def _apply_changes(session: Session, property_id: UUID, changes: _Changes) -> None:
     if changes.deletes:
         key = tuple_(TranslationModel.entity_id, TranslationModel.lang)
         session.execute(delete(TranslationModel).where(key.in_(changes.deletes)))
     if changes.inserts:
-        session.execute(insert(TranslationModel), changes.inserts)
+        session.execute(insert(TranslationModel).values(property_id=property_id), changes.inserts)
     if changes.updates:
         session.execute(update(TranslationModel), changes.updates)

@@ -210,8 +210,12 @@ def test_translation_becomes_the_source_if_the_languages_differ(
 
 @pytest.mark.parametrize(
     "german",
-    [{"body": "Bis 10:00", "source": {"body": "Leave by 10:00"}}, {"body": "x" * 4001}],
-    ids=["outdated", "too long"],
+    [
+        {"body": "Bis 10:00", "source": {"body": "Leave by 10:00"}},
+        {"body": "x" * 4001},
+        {"title": "Abreise"},
+    ],
+    ids=["outdated", "too long", "incomplete"],
 )
 def test_unusable_translation_cannot_become_the_source(
     host, property_path, origin_path, post_copy, german

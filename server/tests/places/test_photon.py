@@ -57,6 +57,14 @@ async def test_search_cities_asks_for_settlements_in_the_accepted_language(provi
     assert request.headers["Accept-Language"] == "nl"
 
 
+async def test_search_cities_omits_a_malformed_accept_language(provider, route):
+    route.respond(json={"features": []})
+
+    await provider.search_cities("köln", "dé")
+
+    assert "Accept-Language" not in route.calls.last.request.headers
+
+
 async def test_search_places_is_biased_to_the_center(provider, route):
     route.respond(json={"features": []})
 

@@ -146,6 +146,16 @@ def test_damaged_mask_is_translated_around(damage):
     assert body == "GATE 1111, DOOR 2222."
 
 
+def test_two_values_do_not_fuse_into_a_decimal():
+    assert translate_body("Bus 12, 14", lambda text: text.replace(", ", ",")) == "Bus 12, 14"
+
+
+@pytest.mark.parametrize("output", ["Tür " * 100, "Tür\0"], ids=["runaway", "control character"])
+def test_degenerate_output_is_an_error(output):
+    with pytest.raises(TranslatorError):
+        translate_body("Door", lambda _text: output)
+
+
 def test_recased_mask_is_accepted():
     assert translate_body("Gate AB12 first", lambda text: "Erst Tor v0z") == "Erst Tor AB12"
 
