@@ -33,4 +33,22 @@ export class Tv {
     await property.pairKiosk(await this.readPairCode());
     await expect(this.page.getByText(property.name).first()).toBeVisible();
   }
+
+  /** Waits until the kiosk has reported that it shows the current version of `property`. */
+  async waitUntilSynced(property: PropertyDriver): Promise<void> {
+    await expect.poll(async () => (await property.getGuide()).kiosk?.isSynced).toBe(true);
+  }
+
+  getHeading(name: string): Locator {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  async pressButton(name: string): Promise<void> {
+    await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses keys of the remote control: the arrow keys, Enter, and Escape for Back. */
+  async pressKeys(...keys: string[]): Promise<void> {
+    for (const key of keys) await this.page.keyboard.press(key);
+  }
 }

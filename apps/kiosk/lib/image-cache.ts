@@ -28,16 +28,18 @@ export class ImageCache {
   async updateImages(sources: GuideImageSource[]): Promise<void> {
     const sequence = ++this.updateSequence;
     clearTimeout(this.retryTimer);
-    const usedKeys = new Set<StorageKey>(sources.map(getStorageKey));
+    const sourcesByKey = new Map<StorageKey, GuideImageSource>(
+      sources.map((source) => [getStorageKey(source), source]),
+    );
     const storedKeys = new Set(await listKeys());
     await deleteValues(
-      [...storedKeys].filter((key) => key.startsWith('image.') && !usedKeys.has(key)),
+      [...storedKeys].filter((key) => key.startsWith('image.') && !sourcesByKey.has(key)),
     );
 
     let shouldRetry = false;
-    for (const source of sources.slice(0, MAX_PREFETCH_COUNT)) {
+    for (const [key, source] of [...sourcesByKey].slice(0, MAX_PREFETCH_COUNT)) {
       if (sequence !== this.updateSequence) return;
-      if (storedKeys.has(getStorageKey(source))) continue;
+      if (storedKeys.has(key)) continue;
       try {
         await this.loadImage(source);
       } catch (error) {

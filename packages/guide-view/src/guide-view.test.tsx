@@ -169,6 +169,14 @@ describe('navigation', () => {
     expect(getHeading('Welcome to Lagos')).toBeOnTheScreen();
   });
 
+  it('reaches the language menu above the content menu', () => {
+    render(<TestTv guide={buildGuide({ sections: [wifi, rules] })} />);
+
+    pressKeys('up', 'select');
+
+    expect(getHeading('Language')).toBeOnTheScreen();
+  });
+
   it('switches labels and content to the language that the guest taps', async () => {
     render(<TestTv guide={buildGuide({ sections: [rules] })} />);
 

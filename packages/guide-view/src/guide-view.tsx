@@ -53,7 +53,7 @@ export function GuideView({ page, ref, ...context }: GuideViewProps): ReactEleme
         <TvCanvas>
           <Backdrop image={backdropImage} occasionType={backdropOccasion?.type} />
           {renderPage(resolvedPage, occasion, backdropImage !== null)}
-          <Header onBack={isHome ? undefined : goBack} />
+          {!isHome && <Header onBack={goBack} />}
         </TvCanvas>
       </RemoteKeyContext>
     </GuideContext>

@@ -11,7 +11,7 @@ const BUNTING = [
   createGarland({ x: 980, y: -16 }, { x: 1950, y: 110 }, 70, 10),
 ];
 const CONFETTI = [
-  ...scatterPoints(22, { x: 40, y: 230, width: 1120, height: 90 }),
+  ...scatterPoints(22, { x: 220, y: 200, width: 940, height: 100 }),
   ...scatterPoints(44, { x: 1190, y: 180, width: 720, height: 620 }),
 ];
 const BALLOONS = [

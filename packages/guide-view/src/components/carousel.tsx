@@ -1,36 +1,42 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, type StyleProp, View, type ViewStyle } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { canvas, CONTENT_WIDTH } from '../tv-tokens';
+
+const GAP = 20;
+/** Room above and below the items, so that the list does not clip the focus glow. */
+const GLOW_MARGIN = 40;
 
 type CarouselProps<T> = {
   items: readonly T[];
-  /** The index that is scrolled to the start of the row. */
-  firstVisibleIndex: number;
-  itemWidth: number;
-  gap: number;
+  focusedIndex: number;
+  /** The number of items between the canvas margins. Their neighbours reach into the margins. */
+  columnCount: number;
   renderItem: (item: T) => ReactElement;
-  contentStyle: StyleProp<ViewStyle>;
 };
 
-/** A virtualized row of equally wide items that follows the remote's focus and scrolls by touch. */
+/** A virtualized row that keeps the focused item near its middle, and also scrolls by touch. */
 export function Carousel<T extends { id: string }>({
   items,
-  firstVisibleIndex,
-  itemWidth,
-  gap,
+  focusedIndex,
+  columnCount,
   renderItem,
-  contentStyle,
 }: CarouselProps<T>): ReactElement {
+  const stride = (CONTENT_WIDTH + GAP) / columnCount;
+  const firstIndex = Math.max(
+    0,
+    Math.min(focusedIndex - Math.floor(columnCount / 2), items.length - columnCount),
+  );
   const list = useRef<FlatList<T>>(null);
-  const [initialIndex] = useState(firstVisibleIndex);
-  const scrolledIndex = useRef(firstVisibleIndex);
-  const stride = itemWidth + gap;
+  const scrolledIndex = useRef(firstIndex);
+  const [initialIndex] = useState(firstIndex);
 
   useEffect(() => {
     // Animating a wrap-around would pass every item in between.
-    const animated = Math.abs(firstVisibleIndex - scrolledIndex.current) === 1;
-    scrolledIndex.current = firstVisibleIndex;
-    list.current?.scrollToOffset({ offset: firstVisibleIndex * stride, animated });
-  }, [firstVisibleIndex, stride]);
+    const animated = Math.abs(firstIndex - scrolledIndex.current) === 1;
+    scrolledIndex.current = firstIndex;
+    list.current?.scrollToOffset({ offset: firstIndex * stride, animated });
+  }, [firstIndex, stride]);
 
   return (
     <FlatList
@@ -38,14 +44,30 @@ export function Carousel<T extends { id: string }>({
       horizontal
       data={items}
       renderItem={({ item }) => (
-        <View style={{ width: itemWidth, marginRight: gap }}>{renderItem(item)}</View>
+        <View style={{ width: stride, paddingRight: GAP }}>{renderItem(item)}</View>
       )}
       getItemLayout={(_items, index) => ({ index, length: stride, offset: index * stride })}
-      initialScrollIndex={Math.min(initialIndex, Math.max(0, items.length - 1))}
-      initialNumToRender={7}
+      // The list rejects an index past its end, which a live update could otherwise cause.
+      initialScrollIndex={Math.min(initialIndex, items.length - 1)}
+      initialNumToRender={columnCount + 1}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={contentStyle}
+      style={styles.list}
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -canvas.marginX,
+    marginVertical: -GLOW_MARGIN,
+  },
+  content: {
+    paddingLeft: canvas.marginX,
+    paddingRight: canvas.marginX - GAP,
+    paddingVertical: GLOW_MARGIN,
+  },
+});

@@ -1,5 +1,5 @@
 import { colors, radii } from '@porchlight/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../content/date-format';
@@ -9,8 +9,15 @@ import { canvas, tvColors } from '../tv-tokens';
 import { PillButton } from './tv-button';
 import { TvText } from './tv-text';
 
-/** The property's name and local time, and a Back button when `onBack` is given. */
-export function Header({ onBack }: { onBack?: () => void }): ReactElement {
+type HeaderProps = {
+  /** Shows a Back button. */
+  onBack?: () => void;
+  /** Shown beside the clock. */
+  children?: ReactNode;
+};
+
+/** The property's name and local time. */
+export function Header({ onBack, children }: HeaderProps): ReactElement {
   const { guide, language, now } = useGuideContext();
   const { name, timeZone } = guide.property;
 
@@ -29,7 +36,9 @@ export function Header({ onBack }: { onBack?: () => void }): ReactElement {
           {name}
         </TvText>
       </View>
-      <View style={[styles.pill, styles.clock]}>
+      <View style={styles.spacer} />
+      {children}
+      <View style={styles.pill}>
         <TvText variant="caption" color={colors.textOnNavySecondary}>
           {formatDate(now, language, {
             weekday: 'short',
@@ -65,6 +74,6 @@ const styles = StyleSheet.create({
     backgroundColor: tvColors.glass,
   },
   name: { flexShrink: 1 },
-  clock: { marginLeft: 'auto' },
+  spacer: { flexGrow: 1 },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -40,12 +40,12 @@ export function TextPageLayout({
     <LinearGradient
       colors={[
         scrimColor,
-        applyOpacity(scrimColor, 0.94),
-        applyOpacity(scrimColor, 0.82),
-        applyOpacity(scrimColor, 0.3),
+        applyOpacity(scrimColor, 0.98),
+        applyOpacity(scrimColor, 0.86),
+        applyOpacity(scrimColor, 0.26),
         applyOpacity(scrimColor, 0.08),
       ]}
-      locations={[0, 0.48, 0.61, 0.76, 1]}
+      locations={[0, 0.56, 0.66, 0.84, 1]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
       style={[styles.page, styles.columns]}

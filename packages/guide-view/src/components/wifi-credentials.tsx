@@ -8,12 +8,17 @@ import { getLabel } from '../i18n/labels';
 import { tvColors } from '../tv-tokens';
 import { TvText } from './tv-text';
 
-type WifiCredentialsProps = { section: Section; variant: 'code' | 'codeLarge' };
+type WifiCredentialsProps = { section: Section; isLarge?: boolean };
+
+/** The number of characters that fit on one line of the home screen's card. */
+const CARD_LINE_LENGTH = 16;
 
 /** The network name and password. They wrap and are never truncated. */
-export function WifiCredentials({ section, variant }: WifiCredentialsProps): ReactElement {
+export function WifiCredentials({ section, isLarge = false }: WifiCredentialsProps): ReactElement {
   const { language } = useGuideContext();
-  const isLarge = variant === 'codeLarge';
+  const longestLength = Math.max(section.wifiSsid.length, section.wifiPassword.length);
+  const cardVariant = longestLength > CARD_LINE_LENGTH ? 'codeSmall' : 'code';
+  const variant = isLarge ? 'codeLarge' : cardVariant;
 
   return (
     <View style={isLarge ? styles.large : styles.compact}>

@@ -8,7 +8,7 @@ import { getButtonTextColor, TvButton } from '../components/tv-button';
 import { TvIcon } from '../components/tv-icon';
 import { TvText } from '../components/tv-text';
 import { useGuideContext } from '../guide-context';
-import { getLabel, getSectionLabel } from '../i18n/labels';
+import { getLabel } from '../i18n/labels';
 import { LANGUAGE_NAMES } from '../i18n/languages';
 import { HOME_PAGE } from '../navigation/guide-page';
 import { useRemoteKeys } from '../navigation/remote-keys';
@@ -51,17 +51,9 @@ export function LanguagePage(): ReactElement {
               style={styles.option}
               onPress={() => selectLanguage(option)}
             >
-              <View>
-                <TvText variant="heading" color={getButtonTextColor(isFocused)}>
-                  {LANGUAGE_NAMES[option]}
-                </TvText>
-                <TvText
-                  variant="caption"
-                  color={isFocused ? colors.navy : colors.textOnNavySecondary}
-                >
-                  {getSectionLabel('welcome', option)}
-                </TvText>
-              </View>
+              <TvText variant="heading" color={getButtonTextColor(isFocused)}>
+                {LANGUAGE_NAMES[option]}
+              </TvText>
               {option === language && (
                 <TvIcon
                   name="checkmark-circle"
@@ -81,7 +73,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 20 },
   option: {
     width: 520,
-    height: 152,
+    height: 136,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

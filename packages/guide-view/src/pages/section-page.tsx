@@ -27,7 +27,7 @@ export function SectionPage({ section }: { section: Section }): ReactElement {
     >
       {isWifi && (
         <View style={[styles.card, styles.credentials]}>
-          <WifiCredentials section={section} variant="codeLarge" />
+          <WifiCredentials section={section} isLarge />
         </View>
       )}
       <Paragraphs text={body} />
@@ -73,8 +73,8 @@ function WifiQrCard({ section }: { section: Section }) {
 const styles = StyleSheet.create({
   card: { borderRadius: tvRadii.tile, backgroundColor: colors.cardOnNavy },
   credentials: { padding: 44 },
-  list: { gap: 14 },
-  item: { flexDirection: 'row', gap: 26, paddingVertical: 22, paddingLeft: 24, paddingRight: 36 },
+  list: { gap: 12 },
+  item: { flexDirection: 'row', gap: 26, paddingVertical: 18, paddingLeft: 24, paddingRight: 36 },
   number: {
     width: 56,
     height: 56,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OCCASION_THEMES } from '../../artwork/occasion-themes';
+import { Header } from '../../components/header';
 import { IconDisc } from '../../components/icon-disc';
 import { PillButton } from '../../components/tv-button';
 import { TvText } from '../../components/tv-text';
@@ -12,15 +13,16 @@ import { OCCASION_ICONS } from '../../content/icons';
 import { selectShownSections } from '../../content/sections';
 import { useGuideContext } from '../../guide-context';
 import { getLabel } from '../../i18n/labels';
-import { getHomeItemId } from '../../navigation/guide-page';
-import { findFocusedIndex, getAdjacentItem } from '../../navigation/list-focus';
-import { useRemoteKeys } from '../../navigation/remote-keys';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
+import { getHomeItemId, type GuidePage } from '../../navigation/guide-page';
 import { applyOpacity, canvas, TEXT_SCRIM_OPACITY } from '../../tv-tokens';
 import { selectGreeting } from './greeting';
 import { Menu } from './menu';
-import { createLanguageEntry, listContentEntries } from './menu-entries';
+import { listMenuEntries } from './menu-entries';
+import { useHomeFocus } from './use-home-focus';
 import { WifiCard } from './wifi-card';
 
+const LANGUAGE_PAGE: GuidePage = { name: 'language' };
 const SCRIM_FADE_HEIGHT = 260;
 
 type HomePageProps = { focusedId?: string; occasion: Occasion | null; hasPhoto: boolean };
@@ -32,37 +34,24 @@ export function HomePage({ focusedId, occasion, hasPhoto }: HomePageProps): Reac
   const welcome = sections.find((section) => section.kind === 'welcome');
   const { title, excerpt, fullTextPage } = selectGreeting(occasion, welcome, language);
   const theme = occasion && OCCASION_THEMES[occasion.type];
+  // Without a photo to keep in view, an occasion's text may take more of the screen.
+  const isPoster = occasion !== null && !hasPhoto;
 
-  const contentEntries = listContentEntries(guide, language, occasion !== null);
-  const languageEntry = createLanguageEntry(language);
-  const entries = [...contentEntries, languageEntry];
-  const focusedIndex = findFocusedIndex(entries, focusedId);
-  const isReadMoreFocused = fullTextPage !== null && focusedId === getHomeItemId(fullTextPage);
-  const focusedPage = isReadMoreFocused
-    ? fullTextPage
-    : (entries[focusedIndex] ?? languageEntry).page;
-
-  function focusItem(itemId: string | undefined) {
-    onPageChange({ name: 'home', itemId });
-  }
-
-  useRemoteKeys({
-    left: () => focusItem(getAdjacentItem(entries, focusedIndex, -1)?.id),
-    right: () => focusItem(getAdjacentItem(entries, focusedIndex, 1)?.id),
-    up: () => fullTextPage && focusItem(getHomeItemId(fullTextPage)),
-    down: () => focusItem(entries[focusedIndex]?.id),
-    select: () => onPageChange(focusedPage),
-  });
+  const entries = listMenuEntries(guide, language, occasion !== null);
+  const focusedPage = useHomeFocus(
+    [[LANGUAGE_PAGE], fullTextPage ? [fullTextPage] : [], entries.map((entry) => entry.page)],
+    focusedId,
+  );
 
   return (
     <View style={styles.page}>
       <View style={styles.greetingRow}>
         <View style={styles.greeting}>
           {hasPhoto && <TextScrim color={theme?.dark ?? colors.navyDark} />}
-          {occasion && (
+          {isPoster && (
             <IconDisc name={OCCASION_ICONS[occasion.type]} size={84} color={theme?.accent} />
           )}
-          <TvText role="heading" variant={selectTitleVariant(title)}>
+          <TvText role="heading" variant={selectTitleVariant(title, isPoster)}>
             {title}
           </TvText>
           {excerpt !== '' && <TvText>{excerpt}</TvText>}
@@ -70,7 +59,7 @@ export function HomePage({ focusedId, occasion, hasPhoto }: HomePageProps): Reac
             <PillButton
               label={getLabel('home.readMore', language)}
               icon="reader-outline"
-              isFocused={isReadMoreFocused}
+              isFocused={focusedPage === fullTextPage}
               style={styles.readMore}
               onPress={() => onPageChange(fullTextPage)}
             />
@@ -78,17 +67,23 @@ export function HomePage({ focusedId, occasion, hasPhoto }: HomePageProps): Reac
         </View>
         {wifi && <WifiCard section={wifi} />}
       </View>
-      <Menu
-        entries={contentEntries}
-        languageEntry={languageEntry}
-        focusedId={getHomeItemId(focusedPage)}
-      />
+      {entries.length > 0 && <Menu entries={entries} focusedId={getHomeItemId(focusedPage)} />}
+      <Header>
+        <PillButton
+          label={LANGUAGE_NAMES[language]}
+          icon="language"
+          hitSlop={64}
+          isFocused={focusedPage === LANGUAGE_PAGE}
+          onPress={() => onPageChange(LANGUAGE_PAGE)}
+        />
+      </Header>
     </View>
   );
 }
 
-function selectTitleVariant(title: string) {
-  if (title.length <= 19) return 'display';
+/** A longer title gets a smaller size, so that the greeting stays below the header. */
+function selectTitleVariant(title: string, isPoster: boolean) {
+  if (title.length <= (isPoster ? 32 : 19)) return 'display';
   return title.length <= 48 ? 'title' : 'titleSmall';
 }
 
@@ -126,7 +121,6 @@ const styles = StyleSheet.create({
   // Oversized on the sides and below, so that no edge shows while the content is shifted.
   scrim: {
     position: 'absolute',
-    zIndex: -1,
     top: 20 - SCRIM_FADE_HEIGHT,
     bottom: -300,
     left: -2 * canvas.marginX,

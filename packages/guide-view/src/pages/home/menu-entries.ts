@@ -5,7 +5,6 @@ import { type IconName, SECTION_ICONS } from '../../content/icons';
 import { selectSlideshowPhotos } from '../../content/images';
 import { selectShownSections } from '../../content/sections';
 import { getLabel, getSectionLabel } from '../../i18n/labels';
-import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { getHomeItemId, type GuidePage } from '../../navigation/guide-page';
 
 export type MenuEntry = { id: string; page: GuidePage; label: string; icon: IconName };
@@ -15,7 +14,7 @@ function createEntry(page: GuidePage, label: string, icon: IconName): MenuEntry 
 }
 
 /** Lists the pages that have content. Welcome is listed only while an occasion displaces it. */
-export function listContentEntries(
+export function listMenuEntries(
   guide: KioskGuide,
   language: Language,
   hasActiveOccasion: boolean,
@@ -44,8 +43,4 @@ export function listContentEntries(
     );
   }
   return [...builtInEntries, ...customEntries];
-}
-
-export function createLanguageEntry(language: Language): MenuEntry {
-  return createEntry({ name: 'language' }, LANGUAGE_NAMES[language], 'language');
 }

@@ -23,14 +23,14 @@ export function WifiCard({ section }: { section: Section }): ReactElement {
       ) : (
         <IconDisc name="wifi" />
       )}
-      <WifiCredentials section={section} variant="code" />
+      <WifiCredentials section={section} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    maxWidth: 660,
+    maxWidth: 670,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 28,

@@ -13,12 +13,9 @@ import { getCategoryLabel, getLabel } from '../../i18n/labels';
 import type { GuidePage } from '../../navigation/guide-page';
 import { findFocusedIndex, getAdjacentItem } from '../../navigation/list-focus';
 import { useRemoteKeys } from '../../navigation/remote-keys';
-import { canvas, CONTENT_WIDTH } from '../../tv-tokens';
 import { PlaceCard } from './place-card';
 
 const VISIBLE_CARD_COUNT = 3;
-const CARD_GAP = 20;
-const CARD_WIDTH = (CONTENT_WIDTH + CARD_GAP) / VISIBLE_CARD_COUNT - CARD_GAP;
 const CATEGORIES = Object.keys(CATEGORY_ICONS) as PlaceCategory[];
 
 /** Lists the filter's options, where undefined is "All". It is empty when there is no choice. */
@@ -78,26 +75,19 @@ export function NearbyPage({ page }: { page: GuidePage }): ReactElement {
           />
         ))}
       </View>
-      <View style={styles.cards}>
-        <Carousel
-          key={category}
-          items={places}
-          firstVisibleIndex={Math.max(
-            0,
-            Math.min(focusedIndex - 1, places.length - VISIBLE_CARD_COUNT),
-          )}
-          itemWidth={CARD_WIDTH}
-          gap={CARD_GAP}
-          contentStyle={styles.cardsContent}
-          renderItem={(place) => (
-            <PlaceCard
-              place={place}
-              isFocused={!isFilterFocused && place.id === focusedId}
-              onPress={() => openPlace(place.id)}
-            />
-          )}
-        />
-      </View>
+      <Carousel
+        key={category}
+        items={places}
+        focusedIndex={focusedIndex}
+        columnCount={VISIBLE_CARD_COUNT}
+        renderItem={(place) => (
+          <PlaceCard
+            place={place}
+            isFocused={!isFilterFocused && place.id === focusedId}
+            onPress={() => openPlace(place.id)}
+          />
+        )}
+      />
       <View style={styles.footer}>
         <TvText
           variant="caption"
@@ -121,15 +111,9 @@ export function NearbyPage({ page }: { page: GuidePage }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12, height: 96 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 12, height: 96, marginBottom: 28 },
   title: { flex: 1 },
   activeFilter: { borderColor: colors.gold },
-  cards: { marginHorizontal: -canvas.marginX, marginVertical: -8 },
-  cardsContent: {
-    paddingLeft: canvas.marginX,
-    paddingRight: canvas.marginX - CARD_GAP,
-    paddingVertical: 36,
-  },
-  footer: { flexDirection: 'row', gap: 32 },
+  footer: { marginTop: 28, flexDirection: 'row', gap: 32 },
   attribution: { flex: 1 },
 });

@@ -23,7 +23,6 @@ export function PlaceCard({ place, isFocused, onPress }: PlaceCardProps): ReactE
 
   return (
     <TvButton
-      aria-label={place.name}
       isFocused={isFocused}
       style={[styles.ring, !isFocused && styles.hiddenRing]}
       onPress={onPress}

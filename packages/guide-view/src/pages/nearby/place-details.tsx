@@ -10,7 +10,7 @@ import { localizeOpeningHours } from '../../content/opening-hours';
 import { formatRating } from '../../content/rating';
 import { useGuideContext } from '../../guide-context';
 import { getLabel } from '../../i18n/labels';
-import { tvColors, tvRadii } from '../../tv-tokens';
+import { applyOpacity, tvColors, tvRadii } from '../../tv-tokens';
 
 /** The host's note, address, opening hours and reviews of `place`, each where it has one. */
 export function PlaceDetails({ place }: { place: Place }): ReactElement {
@@ -87,7 +87,14 @@ function ReviewCard({ review }: { review: Review }) {
 }
 
 const styles = StyleSheet.create({
-  note: { gap: 8, padding: 30, borderRadius: tvRadii.tile, backgroundColor: colors.goldGlow },
+  note: {
+    gap: 8,
+    padding: 28,
+    borderRadius: tvRadii.tile,
+    borderWidth: 2,
+    borderColor: applyOpacity(colors.gold, 0.45),
+    backgroundColor: colors.navyRaised,
+  },
   group: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   days: { width: 260 },

@@ -20,28 +20,15 @@ import { PlacePlaceholder } from './place-placeholder';
 const MAX_LARGE_NAME_LENGTH = 20;
 
 export function PlacePage({ place }: { place: Place }): ReactElement {
-  const { language } = useGuideContext();
+  // Without hours or reviews the text column has room for a larger map code.
+  const hasDetails = place.hours.length > 0 || place.reviews.length > 0;
 
   return (
     <FullPageLayout>
       <View style={styles.columns}>
         <View style={styles.pictureColumn}>
           <Gallery place={place} />
-          <View style={styles.mapCard}>
-            <QrCodeTile
-              value={buildGeoUri(place)}
-              label={getLabel('place.qrCode', language)}
-              size={184}
-            />
-            <View style={styles.mapText}>
-              <TvText variant="label">{getLabel('place.scan', language)}</TvText>
-              {place.attribution ? (
-                <TvText variant="caption" color={colors.textOnNavySecondary}>
-                  {place.attribution}
-                </TvText>
-              ) : null}
-            </View>
-          </View>
+          {hasDetails && <MapCard place={place} qrCodeSize={184} />}
         </View>
         <View style={styles.textColumn}>
           <View style={styles.summary}>
@@ -56,10 +43,32 @@ export function PlacePage({ place }: { place: Place }): ReactElement {
           </View>
           <ScrollPane>
             <PlaceDetails place={place} />
+            {!hasDetails && <MapCard place={place} qrCodeSize={320} />}
           </ScrollPane>
         </View>
       </View>
     </FullPageLayout>
+  );
+}
+
+function MapCard({ place, qrCodeSize }: { place: Place; qrCodeSize: number }) {
+  const { language } = useGuideContext();
+  return (
+    <View style={styles.mapCard}>
+      <QrCodeTile
+        value={buildGeoUri(place)}
+        label={getLabel('place.qrCode', language)}
+        size={qrCodeSize}
+      />
+      <View style={styles.mapText}>
+        <TvText variant="label">{getLabel('place.scan', language)}</TvText>
+        {place.attribution ? (
+          <TvText variant="caption" color={colors.textOnNavySecondary}>
+            {place.attribution}
+          </TvText>
+        ) : null}
+      </View>
+    </View>
   );
 }
 
@@ -75,10 +84,13 @@ function Gallery({ place }: { place: Place }) {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const index = Math.min(selectedIndex, images.length - 1);
   const image = images[index];
+  // The card has loaded this already, so it shows at once and also without a network.
+  const [thumbnail] = selectPlaceImages(place, 'thumbnail');
 
   return (
     <View style={styles.gallery}>
       <PlacePlaceholder category={place.category} />
+      {thumbnail && <ImageComponent source={thumbnail} fit="cover" />}
       {image && (
         <CrossFade
           source={image}
