@@ -1,6 +1,10 @@
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/server', '/dist/'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/host/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/host/$1',
+    // Metro follows the package's `react-native` field. Its `main` has Reanimated 2's worklets.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+  },
 };
 
 function definePlatformProject(platform, testMatch) {
