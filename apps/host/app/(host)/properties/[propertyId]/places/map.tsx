@@ -1,0 +1,1 @@
+export { PlacesMapScreen as default } from '@/features/places/places-map-screen';

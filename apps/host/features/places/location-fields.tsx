@@ -1,0 +1,116 @@
+import { FIELD_LIMITS } from '@porchlight/api-client';
+import { colors, radii } from '@porchlight/theme';
+import { useState, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { FieldFrame } from '@/components/field-frame';
+import { FormTextField } from '@/components/form-fields';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useDeviceAdapters, type Coordinates } from '@/lib/device-adapters';
+
+import { formatCoordinates, parseCoordinates } from './coordinates';
+import type { PlaceValues } from './place-values';
+
+interface Props {
+  form: UseFormReturn<PlaceValues>;
+  /** The map's center until there is a pin. */
+  origin: Coordinates;
+}
+
+/**
+ * A place's name, position and address. The coordinates can also be typed, because a map is of no
+ * use with a screen reader, without tiles while offline, or in a build that has none.
+ */
+export function LocationFields({ form, origin }: Props): ReactElement {
+  const { t } = useTranslation(['places', 'common']);
+  const { MapView } = useDeviceAdapters();
+  const [isPinning, setIsPinning] = useState(false);
+  const { control } = form;
+  const pin = parseCoordinates(useWatch({ control, name: 'coordinates' }));
+  const pinAction = pin ? t('location.movePin') : t('location.setPin');
+
+  function validateCoordinates(text: string): string | undefined {
+    if (text.trim() === '') return t('location.required');
+    return parseCoordinates(text) ? undefined : t('location.invalid');
+  }
+
+  function movePin(coordinates: Coordinates): void {
+    form.setValue('coordinates', formatCoordinates(coordinates), { shouldValidate: true });
+  }
+
+  function openPinSheet(): void {
+    Keyboard.dismiss();
+    setIsPinning(true);
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('editor.name')}
+        autoCapitalize="words"
+        rules={{ ...FIELD_LIMITS.PlaceCreate.name, isRequired: true }}
+      />
+      <FieldFrame label={t('location.label')}>
+        <View style={styles.frame}>
+          <MapView
+            isInteractive={false}
+            label={t('location.label')}
+            center={pin ?? origin}
+            pin={pin}
+            style={styles.preview}
+          />
+          <Button variant="text" icon="pin-outline" label={pinAction} onPress={openPinSheet} />
+        </View>
+      </FieldFrame>
+      <FormTextField
+        control={control}
+        name="coordinates"
+        label={t('location.coordinates')}
+        hint={t('location.coordinatesHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        rules={{ validate: validateCoordinates }}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('editor.address')}
+        rules={FIELD_LIMITS.PlaceCreate.address}
+      />
+      <Sheet
+        isVisible={isPinning}
+        title={t('location.label')}
+        scrollable={false}
+        onClose={() => setIsPinning(false)}
+        footer={<Button label={t('common:actions.done')} onPress={() => setIsPinning(false)} />}
+      >
+        <Text color="secondary">{t('location.pinHint')}</Text>
+        <MapView
+          label={t('location.pinMap')}
+          center={pin ?? origin}
+          pin={pin}
+          onPinChange={movePin}
+          style={[styles.frame, styles.fill]}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  preview: { height: 128 },
+});

@@ -1,0 +1,37 @@
+import type { HostGuide, PlaceCategory, PlaceCreate, PlaceUpdate } from '@porchlight/api-client';
+
+import { formatCoordinates, parseCoordinates } from './coordinates';
+
+/** What is known of a place before the host edits it: the provider's details, or only a name. */
+export type PlaceDraft = Partial<PlaceCreate>;
+
+export interface PlaceValues {
+  name: string;
+  address: string;
+  /** The text of the field, which the map pin also writes. */
+  coordinates: string;
+  category: PlaceCategory;
+  hostNote: string;
+  photoId: string | null;
+}
+
+export function selectPlaceValues(place: PlaceDraft): PlaceValues {
+  const { lat, lng } = place;
+  return {
+    name: place.name ?? '',
+    address: place.address ?? '',
+    coordinates: lat === undefined || lng === undefined ? '' : formatCoordinates({ lat, lng }),
+    category: place.category ?? 'hidden_gem',
+    hostNote: place.hostNote ?? '',
+    photoId: place.photoId ?? null,
+  };
+}
+
+/** Leaves out coordinates that cannot be parsed, which only Preview's unvalidated draft has. */
+export function buildPlaceUpdate({ coordinates = '', ...rest }: Partial<PlaceValues>): PlaceUpdate {
+  return { ...rest, ...parseCoordinates(coordinates) };
+}
+
+export function hasProviderPlace({ places }: HostGuide, providerPlaceId: string): boolean {
+  return places.some((place) => place.providerPlaceId === providerPlaceId);
+}
