@@ -19,7 +19,13 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Waits for images and transitions: two consecutive screenshots must be identical. */
 async function waitUntilStable(page: Page): Promise<void> {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // A lazy image on a covered screen or outside the viewport never loads.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, left, width } = image.getBoundingClientRect();
+      return image.complete || width === 0 || top > innerHeight || left > innerWidth;
+    }),
+  );
   let previous = await page.screenshot({ scale: 'css', animations: 'disabled' });
   await expect
     .poll(

@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 import type { ErrorCode } from '@porchlight/api-client';
 
 import type { Phone } from './phone';
@@ -46,4 +46,15 @@ export async function refuseRequests(
       : route.fallback();
   await page.route(urlPattern, refuse);
   return () => page.unroute(urlPattern, refuse);
+}
+
+/** Opens the date-time field whose name starts with `label`, and confirms `wallClock` in it. */
+export async function pickDateTime(phone: Phone, label: string, wallClock: string): Promise<void> {
+  const [date, time] = wallClock.split('T');
+  await phone.tap(label);
+  const dialog = phone.page.getByRole('dialog');
+  await dialog.getByLabel('Date', { exact: true }).fill(date);
+  await dialog.getByLabel('Time', { exact: true }).fill(time);
+  await dialog.getByRole('button', { name: 'Done' }).click();
+  await expect(dialog).toBeHidden();
 }

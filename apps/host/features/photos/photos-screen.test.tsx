@@ -5,7 +5,12 @@ import { renderApp, signUpHost } from '@/test-support/render-app';
 
 import { getSamplePicturePath } from '../../../../dev/api-driver';
 
-jest.mock('expo-image-picker');
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
 jest.mock('./downscale-photo', () => ({
   ...jest.requireActual('./downscale-photo'),
   downscalePhoto: async ({ uri }) => uri,
