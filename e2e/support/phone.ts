@@ -77,6 +77,14 @@ export class Phone {
     await expect.poll(async () => (await handle.boundingBox())!.width).toBe(width);
   }
 
+  /** Follows a deep link in the running app, which keeps its session. */
+  async openLink(path: string): Promise<void> {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
   }

@@ -1,3 +1,4 @@
+import type { Language } from '@porchlight/api-client';
 import type { GuidePage } from '@porchlight/guide-view';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,12 +12,14 @@ import { storeDraft } from './preview-draft';
 
 interface Props {
   page: GuidePage;
+  /** Defaults to the property's source language. */
+  lang?: Language;
   /** The screen's editor. Preview shows its unsaved changes. */
   editor?: { isDirty: boolean; buildDraftEdit: () => Edit };
 }
 
 /** The header button that opens Preview at `page`. */
-export function PreviewButton({ page, editor }: Props): ReactElement {
+export function PreviewButton({ page, lang, editor }: Props): ReactElement {
   const { t } = useTranslation();
   const { propertyId } = useLocalSearchParams<{ propertyId: string }>();
 
@@ -28,6 +31,7 @@ export function PreviewButton({ page, editor }: Props): ReactElement {
         propertyId,
         page: page.name,
         ...(page.itemId ? { itemId: page.itemId } : {}),
+        ...(lang ? { lang } : {}),
         ...(editor?.isDirty ? { draftId: storeDraft(editor.buildDraftEdit()) } : {}),
       },
     });

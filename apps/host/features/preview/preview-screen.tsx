@@ -5,6 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/card';
 import { GuideBoundary } from '@/components/guide-boundary';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -65,12 +66,18 @@ function Preview({ savedGuide }: { savedGuide: HostGuide }): ReactElement {
     >
       <TvFrame>{!isFullScreen && guideView}</TvFrame>
       <RemoteControl onKeyPress={(key) => guideViewRef.current?.pressKey(key)} />
-      {draftGuide && <Notice tone="accent" icon="create-outline" message={t('draft')} />}
+      {draftGuide && (
+        <Card isPadded={false}>
+          <Notice tone="accent" icon="create-outline" message={t('draft')} />
+        </Card>
+      )}
       {omissionReason && (
-        <Notice tone="warning" icon="eye-off-outline" message={t(`omitted.${omissionReason}`)} />
+        <Card isPadded={false}>
+          <Notice tone="warning" icon="eye-off-outline" message={t(`omitted.${omissionReason}`)} />
+        </Card>
       )}
       <LanguageSwitcher
-        guide={guide}
+        guide={savedGuide}
         language={view.language}
         onChange={(language) => updateView({ language })}
       />

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/button';
+import { DeleteItemAction } from '@/components/delete-item-action';
 import { EditorScreen } from '@/components/editor-screen';
 import { useStarterContent } from '@/features/starter/starter-content';
 import { useBlankValidator } from '@/features/starter/use-blank-validator';
 
-import { DeleteSectionDialog } from './delete-section-dialog';
 import { BodyField, PublicationFields, SectionPreviewButton, TitleField } from './section-fields';
 import { SectionTemplatePicker } from './section-template-picker';
 import { findSection, useSectionEditor, type SectionEditorProps } from './use-section-editor';
@@ -17,7 +15,6 @@ export function CustomSectionEditor({ guide, sectionId }: SectionEditorProps): R
   const editor = useSectionEditor({ guide, sectionId });
   const { sectionTemplates } = useStarterContent(guide.property);
   const validateBlanks = useBlankValidator(sectionTemplates);
-  const [isDeleting, setIsDeleting] = useState(false);
   const section = findSection(guide, editor.itemId);
 
   return (
@@ -39,20 +36,13 @@ export function CustomSectionEditor({ guide, sectionId }: SectionEditorProps): R
       />
       <PublicationFields guide={guide} editor={editor} />
       {section && (
-        <>
-          <Button
-            variant="dangerText"
-            icon="trash-outline"
-            label={t('custom.delete')}
-            onPress={() => setIsDeleting(true)}
-          />
-          <DeleteSectionDialog
-            section={section}
-            isVisible={isDeleting}
-            onClose={() => setIsDeleting(false)}
-            onDeleted={() => editor.guard.leave(() => router.back())}
-          />
-        </>
+        <DeleteItemAction
+          label={t('custom.delete')}
+          confirmTitle={t('custom.deleteTitle', { title: section.title })}
+          confirmMessage={t('custom.deleteMessage')}
+          edit={{ type: 'deleteSection', propertyId: guide.property.id, itemId: section.id }}
+          guard={editor.guard}
+        />
       )}
     </EditorScreen>
   );

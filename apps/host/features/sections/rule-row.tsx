@@ -8,6 +8,8 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 
 const NUMBER_SIZE = 28;
+/** Keeps a row short enough to drag on a small screen. */
+const MAX_LINE_COUNT = 4;
 
 interface Props {
   number: number;
@@ -30,7 +32,9 @@ export function RuleRow({ number, text, handle, onPress }: Props): ReactElement 
             {number}
           </Text>
         </View>
-        <Text style={styles.text}>{text}</Text>
+        <Text numberOfLines={MAX_LINE_COUNT} style={styles.text}>
+          {text}
+        </Text>
       </Touchable>
       {handle}
     </Card>

@@ -10,26 +10,25 @@ import { findTextError } from '@/lib/forms/text-rules';
 const MAX_RULE_LENGTH = FIELD_LIMITS.SectionUpdate.items.itemMaxLength;
 
 interface Props {
-  /** Empty for a new rule. */
-  initialText: string;
+  isNew: boolean;
+  text: string;
+  onChangeText: (text: string) => void;
   /** Receives the rule's new text, which is empty if the rule is removed. */
-  onChange: (text: string) => void;
+  onApply: (text: string) => void;
   onHidden: () => void;
 }
 
 /** Edits one rule. Closing the sheet keeps the typed text, like its button does. */
-export function RuleSheet({ initialText, onChange, onHidden }: Props): ReactElement {
+export function RuleSheet({ isNew, text, onChangeText, onApply, onHidden }: Props): ReactElement {
   const { t } = useTranslation(['sections', 'common']);
-  const [text, setText] = useState(initialText);
   const [isVisible, setIsVisible] = useState(true);
-  const isNew = initialText === '';
   const error = findTextError(text.trim(), { maxLength: MAX_RULE_LENGTH });
 
   function closeWithText(newText: string): void {
     // The sheet still receives taps while it slides out.
     if (!isVisible) return;
     setIsVisible(false);
-    onChange(newText);
+    onApply(newText);
   }
 
   function applyText(): void {
@@ -68,7 +67,7 @@ export function RuleSheet({ initialText, onChange, onHidden }: Props): ReactElem
         maxCodePoints={MAX_RULE_LENGTH}
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={setText}
+        onChangeText={onChangeText}
         onSubmitEditing={applyText}
       />
     </Sheet>

@@ -15,8 +15,9 @@ import { Text } from '@/components/text';
 import { useStarterContent } from '@/features/starter/starter-content';
 import { SuggestionChips } from '@/features/starter/suggestion-chips';
 import { setFormValues } from '@/lib/forms/form-values';
+import { useSessionRecovery } from '@/lib/session/use-session-recovery';
 
-import { buildRules, setRule, type Rule } from './rule-list';
+import { buildRules, setRule } from './rule-list';
 import { RuleRow } from './rule-row';
 import { RuleSheet } from './rule-sheet';
 import { BodyField, PublicationFields, SectionPreviewButton, TitleField } from './section-fields';
@@ -24,13 +25,23 @@ import { findSection, useSectionEditor, type SectionEditorProps } from './use-se
 
 const MAX_RULE_COUNT = FIELD_LIMITS.SectionUpdate.items.maxItems;
 
+/** The rule in the sheet, with its text as typed so far. A new rule has no key. */
+interface OpenRule {
+  key: string | null;
+  text: string;
+}
+
 export function RulesEditor({ guide, sectionId }: SectionEditorProps): ReactElement {
   const { t } = useTranslation('sections');
   const editor = useSectionEditor({ guide, sectionId });
   const starterRules = useStarterContent(guide.property).rules;
   const texts = useWatch({ control: editor.form.control, name: 'items' });
   const rules = useMemo(() => buildRules(texts), [texts]);
-  const [openRule, setOpenRule] = useState<Rule | { key: null; text: '' } | null>(null);
+  const [openRule, setOpenRule] = useState<OpenRule>();
+  useSessionRecovery(`rule:${editor.itemId}`, {
+    takeSnapshot: () => openRule,
+    restoreSnapshot: setOpenRule,
+  });
 
   function setTexts(items: string[]): void {
     setFormValues(editor.form, { items });
@@ -107,9 +118,11 @@ export function RulesEditor({ guide, sectionId }: SectionEditorProps): ReactElem
       />
       {openRule && (
         <RuleSheet
-          initialText={openRule.text}
-          onChange={(text) => setTexts(setRule(texts, openRule.key, text))}
-          onHidden={() => setOpenRule(null)}
+          isNew={openRule.key === null}
+          text={openRule.text}
+          onChangeText={(text) => setOpenRule({ ...openRule, text })}
+          onApply={(text) => setTexts(setRule(texts, openRule.key, text))}
+          onHidden={() => setOpenRule(undefined)}
         />
       )}
     </EditorScreen>

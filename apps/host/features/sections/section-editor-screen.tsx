@@ -1,11 +1,10 @@
 import type { HostGuide, SectionKind } from '@porchlight/api-client';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuideBoundary } from '@/components/guide-boundary';
-import { NotFoundState } from '@/components/not-found-state';
-import { Screen } from '@/components/screen';
+import { ItemBoundary } from '@/components/item-boundary';
 
 import { CheckoutEditor } from './checkout-editor';
 import { CustomSectionEditor } from './custom-section-editor';
@@ -22,32 +21,21 @@ const EDITORS: Record<SectionKind, ComponentType<SectionEditorProps>> = {
   custom: CustomSectionEditor,
 };
 
-function EditorByKind({ guide }: { guide: HostGuide }): ReactElement {
-  const { t } = useTranslation('sections');
-  const { sectionId, editId } = useLocalSearchParams<{ sectionId?: string; editId?: string }>();
-  // Read once, so that the editor and its text stay if another phone deletes the section.
-  const [kind] = useState(() => {
-    const createsSection = sectionId === undefined || editId !== undefined;
-    return findSection(guide, sectionId)?.kind ?? (createsSection ? 'custom' : null);
-  });
-  if (!kind) {
-    return (
-      <Screen title={t('genericTitle')}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
-
-  const Editor = EDITORS[kind];
-  return <Editor guide={guide} sectionId={sectionId} />;
-}
-
 /** Edits the section `sectionId`, or a new custom section if the route has none. */
 export function SectionEditorScreen(): ReactElement {
   const { t } = useTranslation('sections');
-  return (
-    <GuideBoundary title={t('genericTitle')}>
-      {(guide) => <EditorByKind guide={guide} />}
-    </GuideBoundary>
-  );
+  const { sectionId } = useLocalSearchParams<{ sectionId?: string }>();
+
+  function renderEditor(guide: HostGuide): ReactElement {
+    const section = findSection(guide, sectionId);
+    // Only custom sections can be new or deleted.
+    const Editor = EDITORS[section?.kind ?? 'custom'];
+    return (
+      <ItemBoundary title={t('genericTitle')} hasItem={!sectionId || section !== undefined}>
+        <Editor guide={guide} sectionId={sectionId} />
+      </ItemBoundary>
+    );
+  }
+
+  return <GuideBoundary title={t('genericTitle')}>{renderEditor}</GuideBoundary>;
 }

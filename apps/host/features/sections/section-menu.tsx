@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card';
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Divider } from '@/components/divider';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { useEnqueueEdit } from '@/lib/forms/use-enqueue-edit';
-
-import { DeleteSectionDialog } from './delete-section-dialog';
 
 /** The dialog opens only after the sheet is hidden, because iOS presents one modal at a time. */
 type Step = 'menu' | 'closing' | 'openingDialog' | 'dialog';
@@ -20,28 +19,33 @@ interface Props {
 
 /** Hides, shows or deletes a custom section from the list. */
 export function SectionMenu({ section, onClosed }: Props): ReactElement {
-  const { t } = useTranslation('sections');
+  const { t } = useTranslation(['sections', 'common']);
   const enqueueEdit = useEnqueueEdit();
   const [step, setStep] = useState<Step>('menu');
+  const { id: itemId, propertyId, title, visible } = section;
 
   function toggleVisibility(): void {
     setStep('closing');
-    const { id: itemId, propertyId, visible } = section;
     void enqueueEdit({ type: 'updateSection', propertyId, itemId, values: { visible: !visible } });
+  }
+
+  function deleteSection(): void {
+    setStep('closing');
+    void enqueueEdit({ type: 'deleteSection', propertyId, itemId });
   }
 
   return (
     <>
       <Sheet
         isVisible={step === 'menu'}
-        title={section.title}
+        title={title}
         onClose={() => setStep('closing')}
         onHidden={() => (step === 'openingDialog' ? setStep('dialog') : onClosed())}
       >
         <Card isPadded={false}>
           <ListRow
-            icon={section.visible ? 'eye-off-outline' : 'eye-outline'}
-            title={t(section.visible ? 'list.hide' : 'list.show')}
+            icon={visible ? 'eye-off-outline' : 'eye-outline'}
+            title={t(visible ? 'list.hide' : 'list.show')}
             trailing={null}
             onPress={toggleVisibility}
           />
@@ -55,7 +59,17 @@ export function SectionMenu({ section, onClosed }: Props): ReactElement {
           />
         </Card>
       </Sheet>
-      <DeleteSectionDialog section={section} isVisible={step === 'dialog'} onClose={onClosed} />
+      <ConfirmDialog
+        isDestructive
+        isVisible={step === 'dialog'}
+        icon="trash-outline"
+        title={t('custom.deleteTitle', { title })}
+        message={t('custom.deleteMessage')}
+        confirmLabel={t('common:actions.delete')}
+        onConfirm={deleteSection}
+        onCancel={() => setStep('closing')}
+        onHidden={onClosed}
+      />
     </>
   );
 }

@@ -7,25 +7,25 @@ import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ChipGroup } from './chip-group';
 import { listBlanks, type Template } from './template';
 
-interface Props {
-  templates: Template[];
+interface Props<Choice> {
+  templates: Choice[];
   /** Whether applying a template would overwrite text. The picker then asks first. */
   hasTypedText: boolean;
   isWrapped?: boolean;
-  onApply: (template: Template) => void;
+  onApply: (template: Choice) => void;
 }
 
-export function TemplatePicker({
+export function TemplatePicker<Choice extends Template>({
   templates,
   hasTypedText,
   isWrapped,
   onApply,
-}: Props): ReactElement {
+}: Props<Choice>): ReactElement {
   const { t } = useTranslation('starter');
-  const [unconfirmedTemplate, setUnconfirmedTemplate] = useState<Template | null>(null);
+  const [unconfirmedTemplate, setUnconfirmedTemplate] = useState<Choice | null>(null);
   const [hasInsertedBlanks, setHasInsertedBlanks] = useState(false);
 
-  function applyTemplate(template: Template): void {
+  function applyTemplate(template: Choice): void {
     setUnconfirmedTemplate(null);
     setHasInsertedBlanks(listBlanks(template).length > 0);
     onApply(template);

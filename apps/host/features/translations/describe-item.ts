@@ -4,13 +4,15 @@ import {
   getSectionLabel,
   OCCASION_ICONS,
   SECTION_ICONS,
+  type GuidePageName,
 } from '@porchlight/guide-view';
 
 import type { IconName } from '@/components/icon';
 import type { TranslatableItem } from '@/lib/guide/translatable-item';
 
 interface ItemDescription {
-  type: 'section' | 'place' | 'photo' | 'occasion';
+  /** The TV page that shows the item, which also names the item's type. */
+  pageName: Extract<GuidePageName, 'section' | 'place' | 'photos' | 'occasion'>;
   name: string;
   icon: IconName;
 }
@@ -19,11 +21,11 @@ interface ItemDescription {
 export function describeItem(item: TranslatableItem, language: Language): ItemDescription {
   if ('kind' in item) {
     const name = item.kind === 'custom' ? item.title : getSectionLabel(item.kind, language);
-    return { type: 'section', name, icon: SECTION_ICONS[item.kind] };
+    return { pageName: 'section', name, icon: SECTION_ICONS[item.kind] };
   }
   if ('hostNote' in item) {
-    return { type: 'place', name: item.name, icon: CATEGORY_ICONS[item.category] };
+    return { pageName: 'place', name: item.name, icon: CATEGORY_ICONS[item.category] };
   }
-  if ('caption' in item) return { type: 'photo', name: item.caption, icon: 'image-outline' };
-  return { type: 'occasion', name: item.title, icon: OCCASION_ICONS[item.type] };
+  if ('caption' in item) return { pageName: 'photos', name: item.caption, icon: 'image-outline' };
+  return { pageName: 'occasion', name: item.title, icon: OCCASION_ICONS[item.type] };
 }

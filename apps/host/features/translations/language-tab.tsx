@@ -27,11 +27,12 @@ export function LanguageTab({ lang, status, isSelected, onPress }: Props): React
   const { t } = useTranslation();
   const { tone, icon, label } = useStatusAppearance(status);
   const { text, fill } = tones[tone];
+  const code = lang.toUpperCase();
 
   return (
     <Touchable
       role="tab"
-      aria-label={`${t(`languages.${lang}`)}: ${label}`}
+      aria-label={`${code}, ${t(`languages.${lang}`)}: ${label}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.touchTarget}
@@ -42,7 +43,7 @@ export function LanguageTab({ lang, status, isSelected, onPress }: Props): React
           maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           style={{ color: text }}
         >
-          {lang.toUpperCase()}
+          {code}
         </Text>
         <Icon name={icon} size={16} tint={text} />
       </View>

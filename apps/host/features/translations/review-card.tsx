@@ -20,11 +20,11 @@ export function ReviewCard({
   languages,
 }: ReviewGroup & { property: Property }): ReactElement {
   const { t } = useTranslation('translations');
-  const { type, name, icon } = describeItem(item, useLanguage());
+  const { pageName, name, icon } = describeItem(item, useLanguage());
 
   return (
     <Card isPadded={false}>
-      <ListRow icon={icon} title={name} subtitle={t(`itemTypes.${type}`)} />
+      <ListRow icon={icon} title={name} subtitle={t(`itemTypes.${pageName}`)} />
       {languages.map((lang) => (
         <Fragment key={lang}>
           <Divider />

@@ -44,21 +44,29 @@ export function TranslationActions({ propertyId, item, lang, status }: Props): R
 
   return (
     <View style={styles.actions}>
-      {status === 'failed' && <Button {...TEXT_BUTTON} {...retry} label={t('actions.retry')} />}
+      {status === 'failed' && (
+        <Button {...TEXT_BUTTON} {...retry} icon="refresh" label={t('actions.retry')} />
+      )}
       <Button
         {...TEXT_BUTTON}
         label={t(status === 'failed' || status === 'pending' ? 'actions.write' : 'actions.edit')}
         onPress={() =>
           router.push(`/properties/${propertyId}/translations/${item.id}?lang=${lang}`)
         }
-        style={styles.action}
+        icon="pencil"
       />
       {status === 'sourceChanged' && (
-        <Button {...TEXT_BUTTON} label={t('actions.keepMine')} onPress={keepManualText} />
+        <Button
+          {...TEXT_BUTTON}
+          icon="checkmark"
+          label={t('actions.keepMine')}
+          onPress={keepManualText}
+        />
       )}
       {(status === 'manual' || status === 'sourceChanged') && (
         <Button
           {...TEXT_BUTTON}
+          icon="language"
           label={t('actions.translateAgain')}
           disabled={!isOnline}
           onPress={() => setIsConfirming(true)}
@@ -82,10 +90,8 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    columnGap: spacing.lg,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
-  // A label narrower than the touch target still aligns with the text above it.
-  action: { justifyContent: 'flex-start' },
 });

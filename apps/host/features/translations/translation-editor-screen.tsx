@@ -7,7 +7,6 @@ import { GuideBoundary } from '@/components/guide-boundary';
 import { NotFoundState } from '@/components/not-found-state';
 import { Screen } from '@/components/screen';
 import { useRejectedEdit } from '@/lib/edit-queue/use-edit-queue';
-import { getSourceText } from '@/lib/guide/translatable-item';
 
 import { findTranslatableItem } from './find-item';
 import { TranslationEditor } from './translation-editor';
@@ -24,7 +23,7 @@ function TranslationLoader({ guide }: { guide: HostGuide }): ReactElement {
       rejectedEdit?.type === 'setTranslation'
         ? rejectedEdit.lang
         : LANGUAGES.find((candidate) => candidate === params.lang);
-    return item && lang ? { itemId: item.id, lang, source: getSourceText(item) } : null;
+    return item && lang ? { item, lang } : null;
   });
 
   if (subject) return <TranslationEditor guide={guide} {...subject} />;

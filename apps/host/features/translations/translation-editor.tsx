@@ -9,10 +9,16 @@ import { Card } from '@/components/card';
 import { EditorScreen } from '@/components/editor-screen';
 import { FormTextField } from '@/components/form-fields';
 import { Text } from '@/components/text';
+import { PreviewButton } from '@/features/preview/preview-button';
 import { useEditor } from '@/lib/forms/use-editor';
-import type { GuestText } from '@/lib/guide/translatable-item';
-import { LANGUAGE_NAMES } from '@/lib/i18n';
+import {
+  getSourceText,
+  type GuestText,
+  type TranslatableItem,
+} from '@/lib/guide/translatable-item';
+import { LANGUAGE_NAMES, useLanguage } from '@/lib/i18n';
 
+import { describeItem } from './describe-item';
 import { findTranslatableItem } from './find-item';
 import { SourceQuote } from './source-quote';
 import { getTargetText, listTextPairs, type TextPair } from './text-pairs';
@@ -21,10 +27,9 @@ const { title, body, items } = FIELD_LIMITS.TranslationUpdate;
 
 interface Props {
   guide: HostGuide;
-  itemId: string;
+  /** The item as it was when the editor opened. Its text is what the host translates. */
+  item: TranslatableItem;
   lang: Language;
-  /** The text that the host translates. */
-  source: GuestText;
 }
 
 /** Gives each source rule an entry, so that it has a field. */
@@ -33,8 +38,11 @@ function padRules(target: GuestText, source: GuestText): GuestText {
   return { ...target, items: [...target.items, ...missingRules] };
 }
 
-export function TranslationEditor({ guide, itemId, lang, source }: Props): ReactElement {
+export function TranslationEditor({ guide, item, lang }: Props): ReactElement {
   const { t } = useTranslation('translations');
+  const { name: itemName, pageName } = describeItem(item, useLanguage());
+  const itemId = item.id;
+  const source = getSourceText(item);
   const editor = useEditor({
     guide,
     itemId,
@@ -66,7 +74,11 @@ export function TranslationEditor({ guide, itemId, lang, source }: Props): React
   }
 
   return (
-    <EditorScreen editor={editor} title={LANGUAGE_NAMES[lang]}>
+    <EditorScreen
+      editor={editor}
+      title={`${LANGUAGE_NAMES[lang]} · ${itemName}`}
+      headerRight={<PreviewButton page={{ name: pageName, itemId }} lang={lang} editor={editor} />}
+    >
       <Text variant="caption" color="secondary">
         {t('editor.introduction')}
       </Text>

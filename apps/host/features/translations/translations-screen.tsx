@@ -11,6 +11,7 @@ import { OfflineNotice } from '@/components/offline-notice';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/components/skeleton';
 import { useListProps } from '@/components/use-list-props';
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
 
 import { ReviewCard } from './review-card';
 import { listReviewGroups, summarizeTranslations } from './translation-summary';
@@ -25,6 +26,7 @@ function ReviewList({ guide, refetch }: Props): ReactElement {
   const { t } = useTranslation('translations');
   const { property } = guide;
   const listProps = useListProps(refetch);
+  const isOnline = useIsOnline();
   const retryAll = useRetryTranslations(property.id);
   const { pendingCount, failedCount } = summarizeTranslations(guide);
   const emptyKey = pendingCount > 0 ? 'list.pending' : 'list.done';
@@ -42,7 +44,7 @@ function ReviewList({ guide, refetch }: Props): ReactElement {
         data={listReviewGroups(guide)}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: group }) => <ReviewCard property={property} {...group} />}
-        ListHeaderComponent={<OfflineNotice message={t('strip.offline')} />}
+        ListHeaderComponent={isOnline ? null : <OfflineNotice message={t('strip.offline')} />}
         ListEmptyComponent={
           <EmptyState
             art={pendingCount > 0 ? 'sections' : 'done'}

@@ -1,0 +1,343 @@
+import type { PropertyCreate, SectionKind, SectionUpdate } from '@porchlight/api-client';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderApp, signUpHost } from '@/test-support/render-app';
+
+async function openEditor(
+  kind: SectionKind,
+  values: SectionUpdate = {},
+  propertyValues: Partial<PropertyCreate> = {},
+) {
+  const host = await signUpHost();
+  const property = await host.createProperty(propertyValues);
+  await property.updateSection(kind, values);
+  const { id } = await property.getSection(kind);
+  const app = await renderApp({ host, route: `/properties/${property.id}/sections/${id}` });
+  await screen.findByRole('button', { name: 'Save' });
+  return { app, property };
+}
+
+async function openCustomSections(titles: string[]) {
+  const host = await signUpHost();
+  const property = await host.createProperty();
+  for (const title of titles) await property.createSection({ title, body: 'Some text' });
+  await renderApp({ host, route: `/properties/${property.id}/sections` });
+  await screen.findByRole('button', { name: 'Add a section' });
+
+  async function getCustomSections() {
+    return (await property.getGuide()).sections.filter(({ kind }) => kind === 'custom');
+  }
+  return { property, getCustomSections };
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function saveEditor() {
+  await pressButton('Save');
+  await screen.findByText('Saved');
+}
+
+function setField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function moveRow(label: string, actionName: 'moveUp' | 'moveDown') {
+  fireEvent(screen.getByRole('button', { name: `Reorder ${label}` }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+describe('welcome', () => {
+  test('saves the title, the message and the visibility', async () => {
+    const { property } = await openEditor('welcome');
+
+    setField('Title', 'Olá');
+    setField('Message', 'Enjoy the view.');
+    await userEvent.press(screen.getByRole('switch', { name: 'Visible to guests' }));
+    await saveEditor();
+
+    expect(await property.getSection('welcome')).toMatchObject({
+      title: 'Olá',
+      body: 'Enjoy the view.',
+      visible: false,
+    });
+  });
+
+  test('fills a template in the source language of the property', async () => {
+    await openEditor('welcome', {}, { sourceLang: 'de' });
+
+    await pressButton('Warm');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Willkommen in Lagos');
+  });
+
+  test('sends nothing when a template is applied', async () => {
+    const { app } = await openEditor('welcome');
+
+    await pressButton('Warm');
+
+    expect(app.services.editQueue.store.getState().edits).toEqual([]);
+    expect(app.network.requests.filter((request) => request.startsWith('PATCH'))).toEqual([]);
+  });
+
+  test('keeps typed text when the host declines a template', async () => {
+    await openEditor('welcome', { body: 'My own words' });
+
+    await pressButton('Warm');
+    await pressButton('Keep my text');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('My own words');
+  });
+
+  test('replaces typed text when the host confirms a template', async () => {
+    await openEditor('welcome', { body: 'My own words' });
+
+    await pressButton('Warm');
+    await pressButton('Use the template');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(/glad you're here/);
+  });
+
+  test('refuses to save a blank that a template inserted', async () => {
+    await openEditor('welcome');
+
+    await pressButton('Personal');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Fill in or remove [your name].')).toBeVisible();
+  });
+
+  test('saves square brackets that the host typed', async () => {
+    const { property } = await openEditor('welcome');
+
+    setField('Message', 'Press [MENU] twice.');
+    await saveEditor();
+
+    expect((await property.getSection('welcome')).body).toBe('Press [MENU] twice.');
+  });
+});
+
+describe('check-out', () => {
+  test('appends a suggested step to the message', async () => {
+    await openEditor('checkout', { body: 'Thank you!' });
+
+    await pressButton('Windows');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Thank you! • Close all the windows.',
+    );
+  });
+
+  test('refuses a message over the limit', async () => {
+    await openEditor('checkout');
+
+    setField('Message', 'a'.repeat(4001));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/4,000/);
+  });
+});
+
+describe('Wi-Fi', () => {
+  test('stores the credentials exactly as typed', async () => {
+    const { property } = await openEditor('wifi');
+
+    setField('Network name', "Ana's Wi-Fi ");
+    setField('Password', ' tide;pool:9');
+    await saveEditor();
+
+    expect(await property.getSection('wifi')).toMatchObject({
+      wifiSsid: "Ana's Wi-Fi ",
+      wifiPassword: ' tide;pool:9',
+    });
+  });
+
+  test('points out a trailing space', async () => {
+    await openEditor('wifi');
+
+    setField('Network name', 'Casa ');
+
+    expect(await screen.findByText(/This ends with a space/)).toBeVisible();
+  });
+
+  test.each(['Network name', 'Password'])('does not correct what is typed in %s', async (label) => {
+    await openEditor('wifi');
+
+    expect(screen.getByLabelText(label).props).toMatchObject({
+      autoCorrect: false,
+      autoCapitalize: 'none',
+      keyboardType: expect.stringMatching(/^(ascii-capable|visible-password)$/),
+    });
+  });
+
+  test('refuses a network name over 32 bytes', async () => {
+    await openEditor('wifi');
+
+    setField('Network name', 'ü'.repeat(17));
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Too long for a network name/)).toBeVisible();
+  });
+
+  test('saves an open network', async () => {
+    const { property } = await openEditor('wifi', { wifiSsid: 'Casa', wifiPassword: 'secret-1' });
+
+    setField('Password', '');
+    await saveEditor();
+
+    expect((await property.getSection('wifi')).wifiPassword).toBe('');
+  });
+
+  test('shows the QR code before the network is saved', async () => {
+    await openEditor('wifi', { showQr: true });
+
+    setField('Network name', 'Casa');
+
+    expect(await screen.findByRole('img', { name: /QR code/ })).toBeVisible();
+  });
+
+  test('hides the QR code when its switch is off', async () => {
+    await openEditor('wifi', { wifiSsid: 'Casa', showQr: true });
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Show as QR code' }));
+
+    expect(screen.queryByRole('img', { name: /QR code/ })).toBeNull();
+  });
+});
+
+describe('house rules', () => {
+  test('saves a typed rule after a suggested one', async () => {
+    const { property } = await openEditor('rules');
+
+    await pressButton('No smoking');
+    await pressButton('Add a rule');
+    setField('Rule', ' Feed the cat. ');
+    await pressButton('Add');
+    await saveEditor();
+
+    expect((await property.getSection('rules')).items).toEqual([
+      "Please don't smoke indoors.",
+      'Feed the cat.',
+    ]);
+  });
+
+  test('keeps the typed text when the sheet is closed', async () => {
+    await openEditor('rules', { items: ['Quiet'] });
+
+    await pressButton('Rule 1: Quiet');
+    setField('Rule', 'Quiet after dark');
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Rule 1: Quiet after dark' })).toBeVisible();
+  });
+
+  test('does not apply a rule over the length limit', async () => {
+    await openEditor('rules');
+
+    await pressButton('Add a rule');
+    setField('Rule', 'a'.repeat(301));
+    await pressButton('Add');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/300/);
+    expect(screen.getByText('0 of 50', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('removes a rule', async () => {
+    const { property } = await openEditor('rules', { items: ['A', 'B'] });
+
+    await pressButton('Rule 1: A');
+    await pressButton('Remove rule');
+    await saveEditor();
+
+    expect((await property.getSection('rules')).items).toEqual(['B']);
+  });
+
+  test('moves a rule with its accessibility action', async () => {
+    const { property } = await openEditor('rules', { items: ['A', 'B'] });
+
+    moveRow('A', 'moveDown');
+    await saveEditor();
+
+    expect((await property.getSection('rules')).items).toEqual(['B', 'A']);
+  });
+
+  test('offers no further rule at the limit', async () => {
+    await openEditor('rules', { items: Array.from({ length: 50 }, (_, index) => `No. ${index}`) });
+
+    expect(screen.getByText(/limit of 50 rules/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add a rule' })).toBeNull();
+  });
+});
+
+describe('custom sections', () => {
+  test('requires a title', async () => {
+    await openCustomSections([]);
+
+    await pressButton('Add a section');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toBeVisible();
+  });
+
+  test('updates a new section when it is saved a second time', async () => {
+    const { getCustomSections } = await openCustomSections([]);
+    await pressButton('Add a section');
+    setField('Title', 'Pool');
+    await saveEditor();
+
+    setField('Message', 'Open all day.');
+    await pressButton('Save');
+
+    await waitFor(async () =>
+      expect(await getCustomSections()).toMatchObject([{ title: 'Pool', body: 'Open all day.' }]),
+    );
+  });
+
+  test('reorders the sections', async () => {
+    const { getCustomSections } = await openCustomSections(['Parking', 'Pool']);
+
+    moveRow('Pool', 'moveUp');
+
+    await waitFor(async () =>
+      expect(await getCustomSections()).toMatchObject([{ title: 'Pool' }, { title: 'Parking' }]),
+    );
+  });
+
+  test('hides a section from its menu', async () => {
+    const { getCustomSections } = await openCustomSections(['Parking']);
+
+    await pressButton('Options for Parking');
+    await pressButton('Hide from guests');
+
+    await waitFor(async () =>
+      expect(await getCustomSections()).toMatchObject([{ visible: false }]),
+    );
+  });
+
+  test('deletes a section after a confirmation', async () => {
+    const { getCustomSections } = await openCustomSections(['Parking']);
+    await pressButton(/^Parking/);
+
+    await pressButton('Delete section');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('What do guests keep asking?')).toBeOnTheScreen();
+    await waitFor(async () => expect(await getCustomSections()).toEqual([]));
+  });
+
+  test('keeps the open text of a section that another phone deleted', async () => {
+    const { property, getCustomSections } = await openCustomSections(['Parking']);
+    const [{ id: sectionId }] = await getCustomSections();
+    await pressButton(/^Parking/);
+    setField('Message', 'Behind the house.');
+
+    await property.host.api.DELETE('/v1/properties/{propertyId}/sections/{sectionId}', {
+      params: { path: { propertyId: property.id, sectionId } },
+    });
+
+    await screen.findByRole('heading', { name: 'New section' });
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Behind the house.');
+  });
+});

@@ -1,0 +1,192 @@
+import { DEMO_CREDENTIALS } from '../../dev/api-driver';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import { SMALL_GERMAN_PHONE } from '../support/phone';
+import { holdRequests, refuseRequests } from '../support/scenarios';
+
+const SECTION_URL = '**/sections/*';
+const LONGEST_TITLE =
+  'Hinweise zur Mülltrennung, Wertstoffsammlung und Sperrmüllentsorgung im Innenhof';
+const GERMAN_SENTENCE =
+  'Bitte schließt bei Sturmwarnung die Dachterrassentür und fahrt die Sonnenschutzmarkise ein. ';
+
+function repeatSentence(length: number) {
+  return GERMAN_SENTENCE.repeat(Math.ceil(length / GERMAN_SENTENCE.length)).slice(0, length);
+}
+
+test('editors of a complete guide', async ({ phone }) => {
+  await phone.signIn(DEMO_CREDENTIALS);
+  await phone.tap('Casa do Farol');
+  for (const [tile, name] of [
+    ['Welcome', 'welcome'],
+    ['Wi-Fi', 'wifi'],
+    ['House rules', 'rules'],
+    ['Check-out', 'checkout'],
+    ['Custom sections', 'custom-list'],
+  ]) {
+    await phone.tap(`${tile},`);
+    await expect(phone.page.getByRole('heading', { name: tile, exact: true })).toBeVisible();
+    await captureScreen(phone, `sections/${name}`);
+    await phone.tap('Back');
+  }
+});
+
+test('editor and list without a guide', async ({ phone, property }) => {
+  const guideUrl = `**/v1/properties/${property.id}`;
+  await refuseRequests(phone, 'GET', guideUrl, { status: 503, code: 'service_unavailable' });
+  const releaseRequests = await holdRequests(phone, 'GET', guideUrl);
+  await phone.signIn(property.host.credentials);
+
+  for (const [route, name] of [
+    ['sections/new', 'sections/editor'],
+    ['sections', 'sections/custom-list'],
+    ['translations', 'translations/list'],
+    ['preview', 'preview/home'],
+  ]) {
+    await phone.openLink(`/properties/${property.id}/${route}`);
+    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureScreen(phone, `${name}-loading`);
+  }
+
+  releaseRequests();
+  await expect(phone.getByText("Couldn't load this")).toBeVisible();
+  await captureScreen(phone, 'preview/error');
+});
+
+test('welcome templates', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Welcome,');
+  await expect(phone.getField('Message')).toBeVisible();
+  await captureScreen(phone, 'sections/welcome-empty');
+
+  await phone.tap('Personal');
+  await phone.tap('Save');
+  await expect(phone.getByText('Fill in or remove [your name].')).toBeVisible();
+  await captureScreen(phone, 'sections/welcome-blank-error');
+
+  await phone.getField('Message').fill('Hello from the top floor!');
+  await phone.tap('Warm');
+  await expect(phone.getByText('Replace your text?')).toBeVisible();
+  await captureScreen(phone, 'sections/welcome-replace');
+});
+
+test('check-out while saving, refused, unsynced and rejected', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Check-out,');
+  await expect(phone.getField('Message')).toBeVisible();
+  await captureScreen(phone, 'sections/checkout-empty');
+
+  await phone.tap('Dishes');
+  await phone.tap('Windows');
+  await refuseRequests(phone, 'PATCH', SECTION_URL, { status: 422, code: 'validation_failed' });
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'sections/checkout-error');
+
+  await phone.setOffline(true);
+  await phone.tap('Save');
+  await expect(phone.getByText(/^Unsynced$/)).toBeVisible();
+  await captureScreen(phone, 'sections/checkout-unsynced');
+
+  await phone.setOffline(false);
+  await expect(phone.getByText(/^Not saved$/)).toBeVisible();
+  await captureScreen(phone, 'sections/checkout-rejected');
+
+  await phone.tap('Lights');
+  await holdRequests(phone, 'PATCH', SECTION_URL);
+  // A save stops waiting for the server after a timeout. axe cannot run while the clock is paused.
+  await phone.page.clock.install();
+  await phone.page.clock.pauseAt(Date.now() + 1000);
+  await phone.page.getByRole('button', { name: 'Save', exact: true }).dispatchEvent('click');
+  await expect(phone.page.getByRole('button', { name: 'Save', exact: true })).toBeDisabled();
+  await phone.page.screenshot({ path: 'screenshots/sections/checkout-saving.png' });
+});
+
+test('Wi-Fi validation', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Wi-Fi,');
+  await expect(phone.getField('Network name')).toBeVisible();
+  await captureScreen(phone, 'sections/wifi-empty');
+
+  await phone.getField('Network name').fill('Casa Azul ');
+  await phone.getField('Password').fill('x'.repeat(64));
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'sections/wifi-warnings');
+});
+
+test('house rules from suggestions', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('House rules,');
+  await expect(phone.getByText('0 of 50')).toBeVisible();
+  await captureScreen(phone, 'sections/rules-empty');
+
+  await phone.tap('No smoking');
+  await phone.tap('Quiet nights');
+  await phone.tap('Rule 2');
+  await expect(phone.getField('Rule')).toBeVisible();
+  await captureScreen(phone, 'sections/rules-edit');
+});
+
+test('custom sections', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Custom sections,');
+  await expect(phone.getByText('What do guests keep asking?')).toBeVisible();
+  await captureScreen(phone, 'sections/custom-list-empty');
+
+  await phone.tap('Add a section');
+  await phone.tap('Parking');
+  await captureScreen(phone, 'sections/custom-template');
+
+  await phone.getField('Message').fill('Park behind the house, beside the lemon tree.');
+  await phone.setOffline(true);
+  await phone.tap('Save');
+  await expect(phone.getByText(/^Unsynced$/)).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Options for Parking');
+  await captureScreen(phone, 'sections/custom-menu');
+
+  await phone.tap('Hide from guests');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+  await captureScreen(phone, 'sections/custom-list-unsynced');
+
+  await phone.tap('Options for Parking');
+  await phone.tap('Delete section');
+  await expect(phone.getByText('Delete “Parking”?')).toBeVisible();
+  await captureScreen(phone, 'sections/custom-delete');
+});
+
+test('longest texts and limits in German', async ({ createPhone, host }) => {
+  const property = await host.createProperty({ sourceLang: 'de' });
+  const title = LONGEST_TITLE;
+  const items = Array.from({ length: 50 }, (_, index) => `Regel Nummer ${index + 1}`);
+  await property.updateSection('rules', { items: [repeatSentence(300), ...items.slice(1)] });
+  await property.updateSection('checkout', { title, body: repeatSentence(4000) });
+  await property.updateSection('wifi', { wifiSsid: 'W'.repeat(32), wifiPassword: 'm'.repeat(63) });
+  for (let index = 0; index < 50; index += 1) {
+    await property.createSection({ title, body: repeatSentence(200), visible: index > 0 });
+  }
+  const phone = await createPhone(SMALL_GERMAN_PHONE);
+  await phone.openProperty(property);
+
+  for (const [tile, name] of [
+    ['Begrüßung', 'welcome'],
+    ['WLAN', 'wifi'],
+    ['Abreise', 'checkout'],
+    ['Eigene Abschnitte', 'custom-list-limit'],
+  ]) {
+    await phone.tap(`${tile},`);
+    await expect(phone.page.getByRole('heading', { name: tile, exact: true })).toBeVisible();
+    await captureScreen(phone, `sections/${name}-de-320`);
+    await phone.tap('Zurück');
+  }
+
+  await phone.tap('Hausregeln,');
+  await expect(phone.getByText('50 von 50')).toBeVisible();
+  await captureScreen(phone, 'sections/rules-de-320');
+  await expect(async () => {
+    await phone.getByText('Mehr als 50 Regeln').scrollIntoViewIfNeeded();
+    await expect(phone.getByText('Regel Nummer 50')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureScreen(phone, 'sections/rules-limit-de-320');
+});
