@@ -49,6 +49,19 @@ test('source without content', async ({ phone, host, property }) => {
   await captureScreen(phone, 'copy/empty');
 });
 
+test('unsent edit', async ({ phone, host, property }) => {
+  const source = await host.createProperty({ name: 'Casa Velha' });
+  await source.updateSection('rules', { items: ['No smoking indoors'] });
+  await holdRequests(phone, 'PATCH', '**/v1/properties/*');
+  await phone.openProperty(property);
+  await phone.tap('Edit property');
+  await phone.getField('Name').fill('Casa Amarela');
+  await phone.tap('Save');
+  await phone.tap('Copy from another property');
+  await expect(phone.getByText("edits that haven't been sent")).toBeVisible();
+  await captureScreen(phone, 'copy/unsynced');
+});
+
 test('longest names on a small German phone', async ({ createPhone, host, property }) => {
   const source = await host.createProperty({ name: LONGEST_PROPERTY_NAME });
   await source.createSection({

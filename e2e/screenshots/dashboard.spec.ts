@@ -48,7 +48,7 @@ test('unsynced and rejected tile', async ({ phone }) => {
   await phone.setOffline(true);
   await phone.getField('Title').fill('Before you go');
   await phone.tap('Save');
-  await expect(phone.getByText('It reaches the TV')).toBeVisible();
+  await expect(phone.getByText('reaches the TV')).toBeVisible();
   await phone.tap('Back');
   await expect(phone.getByText('Unsynced')).toBeVisible();
   await captureScreen(phone, 'dashboard/unsynced');
@@ -58,13 +58,15 @@ test('unsynced and rejected tile', async ({ phone }) => {
   await captureScreen(phone, 'dashboard/rejected');
 });
 
-test('dashboard in German', async ({ createPhone }) => {
-  const phone = await createPhone({ viewport: { width: 360, height: 800 }, locale: 'de-DE' });
-  await phone.signIn(DEMO_CREDENTIALS);
-  await phone.tap('Casa do Farol');
-  await expect(phone.getByText('Hausregeln')).toBeVisible();
-  await captureScreen(phone, 'dashboard/complete-de-360');
-});
+for (const language of ['de', 'nl', 'pt']) {
+  test(`narrowest two-column dashboard in ${language}`, async ({ createPhone }) => {
+    const phone = await createPhone({ viewport: { width: 360, height: 800 }, locale: language });
+    await phone.signIn(DEMO_CREDENTIALS);
+    await phone.tap('Casa do Farol');
+    await expect(phone.getByText('CasaDoFarol')).toBeVisible();
+    await captureScreen(phone, `dashboard/complete-${language}-360`);
+  });
+}
 
 test('longest name on a small German phone', async ({ createPhone, host }) => {
   const property = await host.createProperty({
@@ -74,7 +76,7 @@ test('longest name on a small German phone', async ({ createPhone, host }) => {
   });
   const phone = await createPhone(SMALL_GERMAN_PHONE);
   await phone.openProperty(property);
-  await expect(phone.getByText('Bereit für Gäste')).toBeVisible();
+  await expect(phone.getByText('Erste Schritte')).toBeVisible();
   await captureScreen(phone, 'dashboard/new-de-320');
 
   await phone.getByText('Vorschau').scrollIntoViewIfNeeded();

@@ -122,7 +122,7 @@ test('unsynced and rejected property edit', async ({ phone, property }) => {
   await phone.getField('Name').fill('Casa Amarela');
   await phone.tap('Save');
   await phone.tap('Edit property');
-  await expect(phone.getByText('It reaches the TV')).toBeVisible();
+  await expect(phone.getByText('reaches the TV')).toBeVisible();
   await captureScreen(phone, 'properties/edit-unsynced');
 
   await phone.tap('Back');
@@ -145,6 +145,9 @@ test('longest name on a small German phone', async ({ createPhone, host }) => {
   const property = await host.createProperty({
     name: LONGEST_PROPERTY_NAME,
     city: 'Garmisch-Partenkirchen',
+    country: 'Deutschland',
+    timeZone: 'Europe/Berlin',
+    sourceLang: 'de',
   });
   await phone.launch();
   await phone.signIn(host.credentials);

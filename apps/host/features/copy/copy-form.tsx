@@ -142,14 +142,11 @@ export function CopyForm({ target, sourceId, sourceOptions, onSourceChange }: Pr
       />
       <ConfirmDialog
         isDestructive
-        isVisible={copy.isConfirming}
+        {...copy.replacementDialogProps}
         icon="copy-outline"
         title={t('replace.title')}
         message={t('replace.message', { name: target.property.name })}
         confirmLabel={t('replace.confirm')}
-        isLoading={copy.isPending}
-        onConfirm={copy.confirmReplacement}
-        onCancel={copy.cancelReplacement}
       >
         <ReplacementList items={selectedItems.filter((item) => item.replacesContent)} />
       </ConfirmDialog>

@@ -80,6 +80,7 @@ export function CopyItemList({
             icon={item.icon}
             title={item.title}
             subtitle={item.replacesContent ? t('replacesContent') : item.summary}
+            subtitleLineCount={item.replacesContent ? undefined : 1}
             isChecked={selectedIds.has(item.id)}
             onPress={() => toggleItems([item])}
           />

@@ -24,12 +24,8 @@ export interface CopyItems {
   places: CopyItem[];
 }
 
-const MAX_SUMMARY_LENGTH = 60;
-
 function summarizeSection({ body, items }: Section): string {
-  const characters = Array.from([body, ...items].join(' ').replace(/\s+/g, ' ').trim());
-  if (characters.length <= MAX_SUMMARY_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_SUMMARY_LENGTH).join('').trimEnd()}…`;
+  return [body, ...items].join(' ').replace(/\s+/g, ' ').trim();
 }
 
 function replacesSection(section: Section, target: HostGuide): boolean {

@@ -1,19 +1,17 @@
 import { ApiError, type CopyRequest } from '@porchlight/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmation, type Confirmation } from '@/components/use-confirmation';
 import { showSuccessMessage } from '@/lib/flash-messages';
 import { useServices } from '@/lib/services/services-context';
 
 interface Copy {
   /** Sends the request without permission to replace anything. */
   start: () => void;
-  /** Whether the server refused because the copy would replace content. */
-  isConfirming: boolean;
-  confirmReplacement: () => void;
-  cancelReplacement: () => void;
+  /** The dialog opens when the server answers that the copy would replace content. */
+  replacementDialogProps: Confirmation['dialogProps'];
   isPending: boolean;
   error: Error | null;
   clearError: () => void;
@@ -26,7 +24,7 @@ function needsConfirmation(error: Error | null): boolean {
 export function useCopy(targetId: string, request: Omit<CopyRequest, 'replaceExisting'>): Copy {
   const { t } = useTranslation('copy');
   const { properties } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const replacement = useConfirmation(() => sendRequest(true));
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (replaceExisting: boolean) =>
       properties.copyContent(targetId, { ...request, replaceExisting }),
@@ -35,18 +33,16 @@ export function useCopy(targetId: string, request: Omit<CopyRequest, 'replaceExi
 
   function sendRequest(replaceExisting: boolean): void {
     mutate(replaceExisting, {
-      onSettled: (_guide, failure) => {
-        setIsConfirming(needsConfirmation(failure));
-        if (!failure) router.dismissTo(`/properties/${targetId}`);
+      onSuccess: () => router.dismissTo(`/properties/${targetId}`),
+      onError: (failure) => {
+        if (needsConfirmation(failure)) replacement.ask();
       },
     });
   }
 
   return {
     start: () => sendRequest(false),
-    isConfirming,
-    confirmReplacement: () => sendRequest(true),
-    cancelReplacement: () => setIsConfirming(false),
+    replacementDialogProps: replacement.dialogProps,
     isPending,
     error: needsConfirmation(error) ? null : error,
     clearError: () => {

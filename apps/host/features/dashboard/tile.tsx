@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  title: { lineHeight: 18, letterSpacing: -0.3 },
+  // One point below body text, so that "Gelegenheden" fits at MIN_TWO_COLUMN_WIDTH.
+  title: { fontSize: 14, lineHeight: 18, letterSpacing: -0.2 },
   skeletonTexts: { flex: 1, gap: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import type { Property } from '@porchlight/api-client';
-import { fontSizes, spacing } from '@porchlight/theme';
+import { colors, fontSizes, spacing } from '@porchlight/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
-import { NavyGradient } from '@/components/navy-gradient';
 import { RemoteImage } from '@/components/remote-image';
 import { SurfaceProvider } from '@/components/surface';
 import { Text } from '@/components/text';
@@ -25,7 +24,6 @@ export function KioskSummary({ property, deviceName, badge }: Props): ReactEleme
   return (
     <SurfaceProvider value="navy">
       <View style={styles.summary}>
-        <NavyGradient />
         <View aria-hidden style={styles.tv}>
           <TvFrame>
             <RemoteImage
@@ -47,7 +45,12 @@ export function KioskSummary({ property, deviceName, badge }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md, padding: spacing.xl2 },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xl2,
+    backgroundColor: colors.navyRaised,
+  },
   tv: { width: '76%', maxWidth: 280, marginBottom: spacing.xs },
   dimmed: { opacity: 0.25 },
   name: { alignSelf: 'stretch', fontSize: fontSizes.xl, lineHeight: 26 },

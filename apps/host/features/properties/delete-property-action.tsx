@@ -1,15 +1,17 @@
 import type { Property } from '@porchlight/api-client';
+import { tones } from '@porchlight/theme';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { Card } from '@/components/card';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ListRow } from '@/components/list-row';
-import { Notice } from '@/components/notice';
 import { TextField } from '@/components/text-field';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
-import { showSuccessMessage } from '@/lib/flash-messages';
+import { showErrorMessage, showSuccessMessage } from '@/lib/flash-messages';
 import { getErrorMessage } from '@/lib/forms/error-messages';
 import { useServices } from '@/lib/services/services-context';
 
@@ -24,23 +26,22 @@ export function DeletePropertyAction({ property, onDeleted }: Props): ReactEleme
   const { t } = useTranslation(['properties', 'common']);
   const { properties } = useServices();
   const isOnline = useIsOnline();
-  const [isConfirming, setIsConfirming] = useState(false);
   const [typedName, setTypedName] = useState('');
 
   // Removing the cached guide can unmount this component. Callbacks in the options still run.
   const deletion = useMutation({
     mutationFn: () => properties.deleteProperty(property.id),
     onSuccess: () => {
-      setIsConfirming(false);
       showSuccessMessage(t('delete.success'));
       onDeleted();
     },
+    onError: (error) => showErrorMessage(getErrorMessage(error)),
   });
+  const confirmation = useConfirmation(deletion.mutate);
 
   function askToDelete(): void {
-    deletion.reset();
     setTypedName('');
-    setIsConfirming(true);
+    confirmation.ask();
   }
 
   return (
@@ -51,22 +52,21 @@ export function DeletePropertyAction({ property, onDeleted }: Props): ReactEleme
           icon="trash-outline"
           title={t('delete.action')}
           subtitle={isOnline ? t('delete.subtitle') : t('common:needsConnection')}
-          trailing={null}
-          disabled={!isOnline}
+          trailing={
+            deletion.isPending && <ActivityIndicator aria-hidden color={tones.error.text} />
+          }
+          disabled={!isOnline || deletion.isPending}
           onPress={askToDelete}
         />
       </Card>
       <ConfirmDialog
+        {...confirmation.dialogProps}
         isDestructive
-        isVisible={isConfirming}
         icon="trash-outline"
         title={t('delete.title')}
         message={t('delete.message', { name: property.name })}
         confirmLabel={t('common:actions.delete')}
-        isLoading={deletion.isPending}
         isConfirmDisabled={!matchesPropertyName(typedName, property.name)}
-        onConfirm={() => deletion.mutate()}
-        onCancel={() => setIsConfirming(false)}
       >
         <TextField
           label={t('delete.nameLabel')}
@@ -75,7 +75,6 @@ export function DeletePropertyAction({ property, onDeleted }: Props): ReactEleme
           autoCorrect={false}
           onChangeText={setTypedName}
         />
-        {deletion.error && <Notice tone="error" message={getErrorMessage(deletion.error)} />}
       </ConfirmDialog>
     </>
   );

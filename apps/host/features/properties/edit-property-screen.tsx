@@ -1,12 +1,14 @@
 import type { HostGuide } from '@porchlight/api-client';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { EditorScreen } from '@/components/editor-screen';
 import { GuideBoundary } from '@/components/guide-boundary';
+import { Screen } from '@/components/screen';
+import { useConfirmation } from '@/components/use-confirmation';
 import { PhotoField } from '@/features/photos/photo-field';
 import { useEditor } from '@/lib/forms/use-editor';
 
@@ -19,10 +21,14 @@ function selectValues({ property }: HostGuide): PropertyFormValues {
   return { name, city, country, lat, lng, timeZone, sourceLang, coverPhotoId };
 }
 
-function PropertyEditor({ guide }: { guide: HostGuide }): ReactElement {
+interface PropertyEditorProps {
+  guide: HostGuide;
+  onDeleted: () => void;
+}
+
+function PropertyEditor({ guide, onDeleted }: PropertyEditorProps): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
   const { property } = guide;
-  const [isConfirmingLanguage, setIsConfirmingLanguage] = useState(false);
   const editor = useEditor({
     guide,
     itemId: property.id,
@@ -36,15 +42,11 @@ function PropertyEditor({ guide }: { guide: HostGuide }): ReactElement {
   });
   const { form } = editor;
   const sourceLang = useWatch({ control: form.control, name: 'sourceLang' });
+  const languageConfirmation = useConfirmation(editor.save);
 
   async function saveOrConfirmLanguage(): Promise<void> {
-    if (sourceLang !== property.sourceLang && (await form.trigger())) setIsConfirmingLanguage(true);
-    else await editor.save();
-  }
-
-  function confirmLanguage(): void {
-    setIsConfirmingLanguage(false);
-    void editor.save();
+    if (sourceLang !== property.sourceLang && (await form.trigger())) languageConfirmation.ask();
+    else editor.save();
   }
 
   return (
@@ -64,18 +66,13 @@ function PropertyEditor({ guide }: { guide: HostGuide }): ReactElement {
           />
         )}
       />
-      <DeletePropertyAction
-        property={property}
-        onDeleted={() => editor.guard.leave(() => router.dismissTo('/'))}
-      />
+      <DeletePropertyAction property={property} onDeleted={onDeleted} />
       <ConfirmDialog
-        isVisible={isConfirmingLanguage}
+        {...languageConfirmation.dialogProps}
         icon="language-outline"
         title={t('language.confirmTitle')}
         message={t('language.confirmMessage', { language: t(`common:languages.${sourceLang}`) })}
         confirmLabel={t('language.confirm')}
-        onConfirm={confirmLanguage}
-        onCancel={() => setIsConfirmingLanguage(false)}
       />
     </EditorScreen>
   );
@@ -83,9 +80,17 @@ function PropertyEditor({ guide }: { guide: HostGuide }): ReactElement {
 
 export function EditPropertyScreen(): ReactElement {
   const { t } = useTranslation('properties');
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // The editor unmounts first, so its unsaved-changes guard does not block the navigation.
+  useEffect(() => {
+    if (isDeleted) router.dismissTo('/');
+  }, [isDeleted]);
+
+  if (isDeleted) return <Screen title={t('edit.title')}>{null}</Screen>;
   return (
     <GuideBoundary title={t('edit.title')}>
-      {(guide) => <PropertyEditor guide={guide} />}
+      {(guide) => <PropertyEditor guide={guide} onDeleted={() => setIsDeleted(true)} />}
     </GuideBoundary>
   );
 }

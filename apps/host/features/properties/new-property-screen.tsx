@@ -12,8 +12,8 @@ import { UnsavedChangesDialog } from '@/components/unsaved-changes-dialog';
 import { DraftPhotoField } from '@/features/photos/draft-photo-field';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { showErrorMessage } from '@/lib/flash-messages';
-import { showSubmitError } from '@/lib/forms/server-errors';
 import { useDraftRecovery } from '@/lib/forms/use-draft-recovery';
+import { useSubmit } from '@/lib/forms/use-submit';
 import { useUnsavedChangesGuard } from '@/lib/forms/use-unsaved-changes-guard';
 import { useLanguage } from '@/lib/i18n';
 import { useServices } from '@/lib/services/services-context';
@@ -56,27 +56,24 @@ export function NewPropertyScreen(): ReactElement {
 
   async function createProperty(values: PropertyFormValues): Promise<void> {
     const { name, city, country, lat, lng, timeZone, sourceLang } = values;
-    try {
-      await properties.createProperty({
-        id: propertyId,
-        name,
-        city,
-        country,
-        lat,
-        lng,
-        timeZone,
-        sourceLang,
-      });
-    } catch (error) {
-      showSubmitError(form, error);
-      return;
-    }
+    await properties.createProperty({
+      id: propertyId,
+      name,
+      city,
+      country,
+      lat,
+      lng,
+      timeZone,
+      sourceLang,
+    });
     if (coverUri !== null) {
       // The property exists now, so a storage failure must not keep the host in this form.
       await enqueueCoverPhoto(coverUri).catch(() => showErrorMessage(t('cover.notStored')));
     }
     guard.leave(() => router.replace(`/properties/${propertyId}`));
   }
+
+  const submit = useSubmit(form, createProperty);
 
   return (
     <Screen
@@ -88,7 +85,7 @@ export function NewPropertyScreen(): ReactElement {
             label={t('common:actions.save')}
             isLoading={form.formState.isSubmitting}
             disabled={!isOnline}
-            onPress={form.handleSubmit(createProperty)}
+            onPress={submit}
           />
         </>
       }
