@@ -1,11 +1,28 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-/** Hands Node's Fetch API to native-setup.js, because jest-expo replaces it with stubs. */
+/**
+ * Loading the app blocks the event loop for longer than the server's keep-alive timeout, after
+ * which a pooled connection would fail its next request.
+ */
+function fetchWithoutKeepAlive(input, init = {}) {
+  const headers = new Headers(init.headers ?? input.headers);
+  headers.set('Connection', 'close');
+  return fetch(input, { ...init, headers });
+}
+
 module.exports = class NativeEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   constructor(config, context) {
     super(config, context);
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.timers.push(timer);
+      return timer;
+    };
+    // jest-expo replaces the Fetch API with stubs, and native-setup.js restores it from here.
     this.global.nodeFetchApi = {
-      fetch,
+      fetch: fetchWithoutKeepAlive,
       AbortController,
       AbortSignal,
       Blob,
@@ -15,5 +32,11 @@ module.exports = class NativeEnvironment extends ReactNativeEnvironment {
       Request,
       Response,
     };
+  }
+
+  /** A timer that outlives its file, such as a flash message's, would fail the next file's test. */
+  teardown() {
+    this.timers.forEach((timer) => clearTimeout(timer));
+    return super.teardown();
   }
 };

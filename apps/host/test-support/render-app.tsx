@@ -37,12 +37,6 @@ function SignedInRoutes({
   const services = useServices();
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    // TanStack Query's garbage-collection timers would keep Jest from exiting.
-    const { queries, mutations } = services.queryClient.getDefaultOptions();
-    services.queryClient.setDefaultOptions({
-      queries: { ...queries, gcTime: Infinity },
-      mutations: { ...mutations, gcTime: Infinity },
-    });
     void Promise.resolve(host && services.session.signIn(host.credentials)).then(() =>
       setIsReady(true),
     );

@@ -2,19 +2,13 @@ import { createParser } from 'eventsource-parser';
 
 import { computeBackoffMs } from './backoff';
 import { isInvalidTokenError, readResponseError } from './errors';
-import type { KioskStatus } from './schema.generated';
+import type { KioskChangeEvent } from './schema.generated';
 
 /** The server pings every 15 s, so this is two missed pings plus a margin. */
 const IDLE_TIMEOUT_MS = 40_000;
 const RECONNECT_BACKOFF = { baseMs: 2_000, maxMs: 30_000 };
 
-export interface KioskChange {
-  contentVersion: number;
-}
-
-export interface HostChange extends KioskChange {
-  kiosk: KioskStatus | null;
-}
+export type KioskChange = KioskChangeEvent;
 
 interface ChangeStreamOptions<Change> {
   url: string;

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import type { IconName } from '@/components/icon';
 import { IconDisc } from '@/components/icon-disc';
 import { Notice } from '@/components/notice';
 import { RemoteImage } from '@/components/remote-image';
 import { Text } from '@/components/text';
+import { TILE_ICONS } from '@/features/dashboard/tiles';
 import { getItemId, type QueuedEdit, type Rejection } from '@/lib/edit-queue/edit';
 import { canRetry } from '@/lib/edit-queue/queue-changes';
 import { useEditQueue } from '@/lib/edit-queue/use-edit-queue';
@@ -18,24 +18,11 @@ import { useFormat } from '@/lib/format';
 import { getErrorCodeMessage, getFieldErrorMessage } from '@/lib/forms/error-messages';
 import { usePhotoSource } from '@/lib/guide/use-image-source';
 
-import type { EditDescription } from './describe-edit';
 import { getEditorRoute } from './editor-route';
 import { useEditDescription } from './use-edit-description';
 
 const LEADING_SIZE = 44;
 const WAITING_TEXT_LINES = 3;
-
-const AREA_ICONS: Record<EditDescription['area'], IconName> = {
-  property: 'home-outline',
-  welcome: 'heart-outline',
-  wifi: 'wifi',
-  rules: 'list',
-  checkout: 'log-out-outline',
-  custom: 'book-outline',
-  places: 'map-outline',
-  photos: 'images-outline',
-  occasions: 'gift-outline',
-};
 
 interface Props {
   queuedEdit: QueuedEdit;
@@ -83,7 +70,10 @@ export function EditCard({
         {photoSource ? (
           <RemoteImage source={photoSource} placeholderIcon="image-outline" style={styles.photo} />
         ) : (
-          <IconDisc name={AREA_ICONS[area]} size={LEADING_SIZE} />
+          <IconDisc
+            name={area === 'property' ? 'home-outline' : TILE_ICONS[area]}
+            size={LEADING_SIZE}
+          />
         )}
         <View style={styles.titles}>
           <Text variant="bodyStrong" numberOfLines={2}>

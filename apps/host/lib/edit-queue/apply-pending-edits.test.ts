@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { HeadlessPhone } from '@/test-support/headless-phone';
 import { signUpHost } from '@/test-support/test-network';
 
 import { applyPendingEdits, applyPendingPropertyEdits } from './apply-pending-edits';
+import { selectPendingGuide } from './select-pending-guide';
 import { getAreaSyncStatuses } from './sync-status';
 import { EditScript, editStep } from './test-support/random-edits';
 
@@ -102,6 +103,15 @@ test('a create that the guide already has is not added twice', () => {
   });
 
   expect(applyPendingEdits(guide, [create]).photos).toHaveLength(1);
+});
+
+test('the memoized guide follows a queue that grows and shrinks', () => {
+  const [first, second] = [queueCheckoutEdit({ title: 'Bye' }), queueCheckoutEdit({ body: 'Go' })];
+  const queues = [[first], [first, second], [second], []];
+
+  const guides = queues.map((edits) => selectPendingGuide(guide, edits));
+
+  expect(guides).toEqual(queues.map((edits) => applyPendingEdits(guide, edits)));
 });
 
 test('deleting the cover photo clears it in the properties list', () => {

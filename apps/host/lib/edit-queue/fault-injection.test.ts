@@ -1,5 +1,5 @@
 /** `QUEUE_TEST_EDIT_COUNT=10000` makes a long run, and `QUEUE_TEST_SEED` another sequence. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HeadlessPhone } from '@/test-support/headless-phone';

@@ -22,7 +22,11 @@ function listBlocks({ title, body, items }: GuestText): string[] {
 }
 
 function isSameText(first: GuestText, second: GuestText): boolean {
-  return JSON.stringify(listBlocks(first)) === JSON.stringify(listBlocks(second));
+  const secondBlocks = listBlocks(second);
+  return (
+    first.items.length === second.items.length &&
+    listBlocks(first).every((block, index) => block === secondBlocks[index])
+  );
 }
 
 /** Lists the numbers in the blocks of `text` that `otherText` lacks. Unedited rules may move. */

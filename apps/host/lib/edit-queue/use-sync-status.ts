@@ -11,10 +11,15 @@ export function usePropertySyncStatus(propertyId: string): SyncStatus {
   return getSyncStatus(usePropertyEdits(propertyId));
 }
 
-/** Covers the edits of the item and of its translations. */
+/** Covers the edits of an item and its translations, or of a property's own fields. */
 export function useItemSyncStatus(itemId: string): SyncStatus {
   return useEditQueue(({ edits }) =>
-    getSyncStatus(edits.filter(({ edit }) => getItemId(edit) === itemId)),
+    getSyncStatus(
+      edits.filter(
+        ({ edit }) =>
+          (edit.type === 'updateProperty' ? edit.propertyId : getItemId(edit)) === itemId,
+      ),
+    ),
   );
 }
 

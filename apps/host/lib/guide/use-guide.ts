@@ -1,8 +1,8 @@
 import { ApiError, type HostGuide } from '@porchlight/api-client';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
-import { applyPendingEdits } from '../edit-queue/apply-pending-edits';
+import { selectPendingGuide } from '../edit-queue/select-pending-guide';
 import { usePropertyEdits } from '../edit-queue/use-edit-queue';
 import { useServices } from '../services/services-context';
 import { useSession } from '../session/use-session';
@@ -25,10 +25,7 @@ export function useGuide(propertyId: string): GuideResult {
   const edits = usePropertyEdits(propertyId);
 
   const isDeleted = error instanceof ApiError && error.status === 404;
-  const guide = useMemo(
-    () => (data && !isDeleted ? applyPendingEdits(data, edits) : undefined),
-    [data, edits, isDeleted],
-  );
+  const guide = data && !isDeleted ? selectPendingGuide(data, edits) : undefined;
   const refetch = useCallback(() => guideCache.refreshGuide(propertyId), [guideCache, propertyId]);
 
   return { guide, error: guide ? null : error, refetch };

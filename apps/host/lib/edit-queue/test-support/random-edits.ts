@@ -1,5 +1,5 @@
 import type { HostGuide } from '@porchlight/api-client';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
 import type { HeadlessPhone } from '@/test-support/headless-phone';
