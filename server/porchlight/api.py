@@ -52,6 +52,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         openapi_url=None,
         generate_unique_id_function=_get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # Its records would hold query strings, rejected input and exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         lifespan=lifespan,
     )
     for router in ROUTERS:

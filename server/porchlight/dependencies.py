@@ -14,8 +14,7 @@ from porchlight.accounts.service import authenticate_host
 from porchlight.context import AppContext
 from porchlight.errors import InvalidTokenError
 from porchlight.guides.editor import GuideEditor
-from porchlight.kiosks.models import KioskModel
-from porchlight.kiosks.service import authenticate_kiosk
+from porchlight.kiosks.service import KioskState, get_kiosk_state
 from porchlight.limits import MAX_IDEMPOTENCY_KEY_LENGTH
 from porchlight.properties.models import PropertyModel
 from porchlight.properties.service import get_owned_property
@@ -98,14 +97,14 @@ def get_current_property(
         return get_owned_property(session, host.uid, property_id)
 
 
-def get_current_kiosk(context: Context, kiosk_id: ClaimedKioskId) -> KioskModel:
+def get_current_kiosk(context: Context, kiosk_id: ClaimedKioskId) -> KioskState:
     with context.database.begin_read() as session:
-        return authenticate_kiosk(session, kiosk_id)
+        return get_kiosk_state(session, kiosk_id)
 
 
 CurrentHostUid = Annotated[UUID, Depends(get_current_host_uid)]
 OwnedProperty = Annotated[PropertyModel, Depends(get_current_property)]
-CurrentKiosk = Annotated[KioskModel, Depends(get_current_kiosk)]
+CurrentKiosk = Annotated[KioskState, Depends(get_current_kiosk)]
 
 
 async def get_guide_editor(

@@ -112,3 +112,8 @@ def clock(time_machine):
 def connect_from(app, client):
     """Return a function that creates a client with the given IP address."""
     return lambda address: TestClient(app, client=(address, 50000))
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"

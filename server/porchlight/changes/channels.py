@@ -16,6 +16,9 @@ SQLITE_MESSAGE_TTL_SECONDS = 60
 
 
 class Channel(Protocol):
+    # How long the publisher collects messages before it sends them together.
+    batch_delay_seconds: float
+
     def publish(self, messages: Sequence[str]) -> None:
         """Send the messages to every listener, the sender's included."""
 
@@ -27,6 +30,8 @@ class Channel(Protocol):
 
 class PostgresChannel:
     """LISTEN and NOTIFY."""
+
+    batch_delay_seconds = 0.0
 
     def __init__(self, url: URL) -> None:
         self._libpq_url = url.set(drivername="postgresql").render_as_string(hide_password=False)
@@ -61,6 +66,8 @@ class PostgresChannel:
 
 class SqliteChannel:
     """A polled table in a file beside the database, where it does not compete with saves."""
+
+    batch_delay_seconds = POLL_INTERVAL_SECONDS
 
     def __init__(self, url: URL) -> None:
         channel_url = url.set(database=f"{url.database}-changes")

@@ -66,6 +66,7 @@ class RelayKioskNotifier:
     def _publish_changes(self) -> None:
         while True:
             batch = {self._outgoing_ids.get()}
+            self._stop_event.wait(self._channel.batch_delay_seconds)
             while not self._outgoing_ids.empty():
                 batch.add(self._outgoing_ids.get())
             messages = [f"{self._sender_id} {property_id}" for property_id in batch - {None}]

@@ -20,6 +20,9 @@ from porchlight.properties.service import get_owned_property
 from porchlight.schemas import ApiSchema
 from porchlight.tokens import SessionClaims
 
+PING_INTERVAL_SECONDS = 15
+PING = ServerSentEvent(comment="ping")
+
 
 def generate_kiosk_events(
     context: AppContext, kiosk_id: UUID, property_id: UUID
@@ -51,11 +54,18 @@ async def _generate_events(
     load_event: Callable[[], ApiSchema],
     expires_at: datetime | None,
 ) -> AsyncIterator[ServerSentEvent]:
-    """Yield the current state and each different one, until `load_event` refuses access."""
+    """Yield the current state, each different one and pings, until access is refused."""
+    loop = asyncio.get_running_loop()
+    next_ping_time = loop.time() + PING_INTERVAL_SECONDS
     previous_event = None
-    # Subscribing before the first read leaves no gap in which a change is missed.
     with context.kiosk_notifier.subscribe(property_id) as notification:
-        while True:
+        # The first read follows the subscription, so no change falls between the two.
+        notification.set()
+        while expires_at is None or get_current_time() < expires_at:
+            if not await _wait_for_notification(notification, next_ping_time):
+                next_ping_time = loop.time() + PING_INTERVAL_SECONDS
+                yield PING
+                continue
             notification.clear()
             try:
                 event = await run_in_threadpool(load_event)
@@ -64,6 +74,10 @@ async def _generate_events(
             if event != previous_event:
                 previous_event = event
                 yield ServerSentEvent(event.model_dump_json())
-            timeout = (expires_at - get_current_time()).total_seconds() if expires_at else None
-            with suppress(TimeoutError):
-                await asyncio.wait_for(notification.wait(), timeout)
+
+
+async def _wait_for_notification(notification: asyncio.Event, deadline: float) -> bool:
+    with suppress(TimeoutError):
+        async with asyncio.timeout_at(deadline):
+            return await notification.wait()
+    return False

@@ -18,6 +18,7 @@ from porchlight.properties.models import PropertyModel
 # Every heartbeat executes these, so they are built once and run without the ORM.
 SELECT_KIOSK_STATE = (
     select(
+        KioskModel.id,
         KioskModel.property_id,
         KioskModel.last_seen_at,
         KioskModel.applied_version,
@@ -30,17 +31,11 @@ UPDATE_KIOSK = update(KioskModel).where(KioskModel.id == bindparam("kiosk_id"))
 
 
 class KioskState(NamedTuple):
+    id: UUID
     property_id: UUID
     last_seen_at: datetime
     applied_version: int
     content_version: int
-
-
-def authenticate_kiosk(session: Session, kiosk_id: UUID) -> KioskModel:
-    kiosk = session.get(KioskModel, kiosk_id)
-    if kiosk is None:
-        raise InvalidTokenError
-    return kiosk
 
 
 def get_kiosk_state(session: Session, kiosk_id: UUID) -> KioskState:

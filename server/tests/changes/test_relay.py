@@ -12,11 +12,6 @@ pytestmark = pytest.mark.anyio
 PROPERTY_ID = uuid4()
 
 
-@pytest.fixture
-def anyio_backend():
-    return "asyncio"
-
-
 @pytest.fixture(autouse=True)
 def _skip_retry_delay(monkeypatch):
     monkeypatch.setattr(relay, "RETRY_DELAY_SECONDS", 0)
@@ -24,6 +19,8 @@ def _skip_retry_delay(monkeypatch):
 
 class FailingOnceChannel:
     """Fails the first call of each method."""
+
+    batch_delay_seconds = 0
 
     def __init__(self):
         self.published_messages = queue.SimpleQueue()

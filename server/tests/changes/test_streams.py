@@ -18,9 +18,12 @@ KIOSK_STREAM_PATH = "/v1/kiosk/changes"
 
 @pytest.fixture(scope="module")
 def servers(tmp_path_factory):
-    with create_migrated_database(tmp_path_factory.mktemp("streams")) as url:
-        with ServerProcess(url) as first_server, ServerProcess(url) as second_server:
-            yield first_server, second_server
+    with (
+        create_migrated_database(tmp_path_factory.mktemp("streams")) as url,
+        ServerProcess(url) as first_server,
+        ServerProcess(url) as second_server,
+    ):
+        yield first_server, second_server
 
 
 @pytest.fixture
