@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     // Waiting edits can hold Wi-Fi passwords and door codes.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     ['expo-router', { sitemap: false }],

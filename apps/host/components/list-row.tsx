@@ -11,9 +11,10 @@ interface Props extends RowContentProps {
 
 export function ListRow({ onPress, disabled = false, ...content }: Props): ReactElement {
   if (!onPress) return <RowContent {...content} />;
+  const chevron = disabled ? null : <Icon name="chevron-forward" color="muted" />;
   return (
-    <Touchable onPress={onPress} disabled={disabled} style={disabled && { opacity: 0.5 }}>
-      <RowContent trailing={<Icon name="chevron-forward" color="muted" />} {...content} />
+    <Touchable onPress={onPress} disabled={disabled}>
+      <RowContent trailing={chevron} {...content} isMuted={disabled} />
     </Touchable>
   );
 }

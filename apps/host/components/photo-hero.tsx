@@ -13,8 +13,8 @@ const HERO_HEIGHT = 240;
 
 const CLEAR = 'rgba(8, 22, 36, 0)';
 /** White text on this over a white photo still has a contrast above 4.5:1. */
-const TEXT_SCRIM = 'rgba(8, 22, 36, 0.66)';
-const BOTTOM_SCRIM = 'rgba(8, 22, 36, 0.92)';
+const TEXT_SCRIM = 'rgba(8, 22, 36, 0.6)';
+const BOTTOM_SCRIM = 'rgba(8, 22, 36, 0.85)';
 
 interface Props extends Pick<RemoteImageProps, 'source' | 'placeholderSeed' | 'placeholderIcon'> {
   title: string;

@@ -17,6 +17,11 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
+interface Props extends RowContentProps {
+  /** Marks a disabled row by colour, because dimming would hide the subtitle that explains it. */
+  isMuted?: boolean;
+}
+
 /** The layout that `ListRow`, `ChoiceRow` and `SwitchRow` share. */
 export function RowContent({
   title,
@@ -26,13 +31,16 @@ export function RowContent({
   leading,
   trailing,
   isDestructive = false,
-}: RowContentProps): ReactElement {
+  isMuted = false,
+}: Props): ReactElement {
+  const tone = isDestructive ? 'error' : 'accent';
+  const titleColor = isDestructive ? 'error' : 'primary';
   return (
     <View style={styles.row}>
-      {icon && <IconDisc name={icon} tone={isDestructive ? 'error' : 'accent'} />}
+      {icon && <IconDisc name={icon} tone={isMuted ? 'neutral' : tone} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'primary'}>
+        <Text variant="bodyStrong" color={isMuted ? 'muted' : titleColor}>
           {title}
         </Text>
         {subtitle ? (

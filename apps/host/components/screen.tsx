@@ -90,11 +90,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const Body = scrollable ? ScrollingBody : FixedBody;
   const backgroundColor = surface === 'navy' ? colors.navy : colors.background;
-  const paddedFooter = footer ? (
-    <View style={[styles.footer, { backgroundColor, paddingBottom: spacing.lg + insets.bottom }]}>
-      {footer}
-    </View>
-  ) : null;
+  const footerStyle = {
+    backgroundColor,
+    // Fades the content out above the footer.
+    boxShadow: `0 -6px 8px ${backgroundColor}`,
+    paddingBottom: spacing.lg + insets.bottom,
+  };
+  const paddedFooter = footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null;
 
   return (
     <SurfaceProvider value={surface}>

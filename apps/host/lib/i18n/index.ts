@@ -1,16 +1,4 @@
-import type { Language } from '@porchlight/api-client';
-
 export { LANGUAGES } from '@porchlight/api-client';
+export { LANGUAGE_NAMES } from '@porchlight/guide-view';
 export { i18n } from './instance';
 export { useLanguage, useLanguageSync, usePhoneLanguage } from './language-preference';
-
-/** Each language's name in that language. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  de: 'Deutsch',
-  fr: 'Français',
-  es: 'Español',
-  it: 'Italiano',
-  nl: 'Nederlands',
-  pt: 'Português',
-};
