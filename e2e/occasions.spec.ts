@@ -43,12 +43,12 @@ test('a phone in New York schedules by the clocks in Lisbon', async ({ createPho
   await phone.tap('Add an occasion');
   await phone.getField('Title').fill('Happy birthday!');
 
-  await pickDateTime(phone, 'Start (Lisbon time)', '2035-07-01T18:00');
+  await pickDateTime(phone, 'Start (Lisbon time)', '2031-07-01T18:00');
   await phone.tap('Save');
 
   await expect(phone.getByText(/From .*1 Jul.*18:00/)).toBeVisible();
   const [occasion] = (await property.getGuide()).occasions;
-  expect(Date.parse(occasion.startAt)).toBe(Date.parse('2035-07-01T17:00:00Z'));
+  expect(Date.parse(occasion.startAt)).toBe(Date.parse('2031-07-01T17:00:00Z'));
 });
 
 test('deleting the active occasion takes it off the TV', async ({ phone, property, tv }) => {

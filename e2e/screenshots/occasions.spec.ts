@@ -36,7 +36,7 @@ test('new occasion', async ({ phone, property }) => {
   await expect(phone.getByText('Surprise your guests')).toBeVisible();
   await captureScreen(phone, 'occasions/empty');
 
-  await property.createOccasion({ title: 'Festival week', endAt: '2035-01-01T00:00:00Z' });
+  await property.createOccasion({ title: 'Festival week', endAt: '2031-01-01T00:00:00Z' });
   await phone.tap('Add an occasion');
   await expect(phone.getByText('Overlaps 1 other occasion')).toBeVisible();
   await captureScreen(phone, 'occasions/new');

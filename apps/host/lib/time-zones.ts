@@ -1,8 +1,13 @@
-import moment from 'moment-timezone';
+// This build is 0.7 MB smaller than the one with every year.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 /** A date and time on a clock, without a zone, such as `2027-05-01T18:00`. */
 const WALL_CLOCK_FORMAT = 'YYYY-MM-DDTHH:mm';
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+const transitionsMs = moment.tz.zone('Europe/London')?.untils.filter(Number.isFinite) ?? [];
+/** The last year whose clock changes the bundled data has. Later times cannot be resolved. */
+export const LAST_SUPPORTED_YEAR = new Date(Math.max(...transitionsMs)).getUTCFullYear();
 
 export interface WallClockResolution {
   /** Clocks skip a `nonexistent` time when they go forward, and show an `ambiguous` one twice. */

@@ -37,10 +37,18 @@ test('shows a repeated time with the offset of its first occurrence', async () =
   expect(await screen.findByText(/2:30.* \(UTC\+02:00\)/)).toBeVisible();
 });
 
+test('refuses a year whose clock changes are unknown', async () => {
+  await openNewOccasion();
+
+  await pickTime('End', '2099-07-01T12:00');
+
+  expect(await screen.findByText(/^Choose a date in \d{4} or earlier/)).toBeVisible();
+});
+
 test('refuses an end that is not after the start', async () => {
   const property = await openNewOccasion();
-  await pickTime('Start', '2035-05-01T12:00');
-  await pickTime('End', '2035-05-01T12:00');
+  await pickTime('Start', '2031-05-01T12:00');
+  await pickTime('End', '2031-05-01T12:00');
 
   await saveWithTitle('Happy birthday!');
 
@@ -50,15 +58,15 @@ test('refuses an end that is not after the start', async () => {
 
 test('moves the end with the start', async () => {
   const property = await openNewOccasion();
-  await pickTime('Start', '2035-05-01T12:00');
-  await pickTime('End', '2035-05-01T15:00');
+  await pickTime('Start', '2031-05-01T12:00');
+  await pickTime('End', '2031-05-01T15:00');
 
-  await pickTime('Start', '2035-06-01T18:00');
+  await pickTime('Start', '2031-06-01T18:00');
   await saveWithTitle('Happy birthday!');
 
   await waitFor(async () =>
     expect((await property.getGuide()).occasions).toMatchObject([
-      { startAt: '2035-06-01T16:00:00Z', endAt: '2035-06-01T19:00:00Z' },
+      { startAt: '2031-06-01T16:00:00Z', endAt: '2031-06-01T19:00:00Z' },
     ]),
   );
 });
@@ -66,9 +74,9 @@ test('moves the end with the start', async () => {
 test('names the occasion that wins an overlap', async () => {
   const host = await signUpHost();
   const property = await host.createProperty();
-  const endAt = '2035-05-03T00:00:00Z';
-  await property.createOccasion({ title: 'Dinner', startAt: '2035-05-02T00:00:00Z', endAt });
-  const occasionId = await property.createOccasion({ startAt: '2035-05-01T00:00:00Z', endAt });
+  const endAt = '2031-05-03T00:00:00Z';
+  await property.createOccasion({ title: 'Dinner', startAt: '2031-05-02T00:00:00Z', endAt });
+  const occasionId = await property.createOccasion({ startAt: '2031-05-01T00:00:00Z', endAt });
 
   await renderApp({ host, route: `/properties/${property.id}/occasions/${occasionId}` });
 

@@ -7,7 +7,12 @@ import { PickerField } from '@/components/picker-field';
 import { useDeviceAdapters } from '@/lib/device-adapters';
 import { useFormat } from '@/lib/format';
 import { getFieldErrorMessage } from '@/lib/forms/error-messages';
-import { formatUtcOffset, getTimeZoneCity, resolveWallClock } from '@/lib/time-zones';
+import {
+  formatUtcOffset,
+  getTimeZoneCity,
+  LAST_SUPPORTED_YEAR,
+  resolveWallClock,
+} from '@/lib/time-zones';
 
 import { shiftEnd, type OccasionValues } from './occasion-values';
 
@@ -27,6 +32,9 @@ function TimeField({ form, timeZone, name }: Props & { name: TimeFieldName }): R
   const label = t(`editor.${name}`, { city });
 
   function findTimeError(wallClock: string, values: OccasionValues): string | undefined {
+    if (parseInt(wallClock, 10) > LAST_SUPPORTED_YEAR) {
+      return t('editor.tooFarAhead', { year: LAST_SUPPORTED_YEAR });
+    }
     if (resolveWallClock(wallClock, timeZone).kind === 'nonexistent') {
       return t('editor.nonexistentTime', { city });
     }
