@@ -11,9 +11,10 @@ import { findFocusedIndex } from '../../navigation/list-focus';
 import { tvRadii } from '../../tv-tokens';
 import type { MenuEntry } from './menu-entries';
 
-/** Up to this many tiles share the row. The next one reaches into the margin, as a cue to scroll. */
-const VISIBLE_TILE_COUNT = 6;
-const MIN_COLUMN_COUNT = 5;
+const WIDE_COLUMN_COUNT = 5;
+const NARROW_COLUMN_COUNT = 6;
+/** A word that a narrow tile would have to break, as German and Dutch have many. */
+const LONG_WORD_PATTERN = /[^\s-]{14}/;
 
 export function Menu({
   entries,
@@ -22,13 +23,15 @@ export function Menu({
   entries: MenuEntry[];
   focusedId: string;
 }): ReactElement {
-  const columnCount = Math.min(VISIBLE_TILE_COUNT, Math.max(MIN_COLUMN_COUNT, entries.length));
+  const hasWideTiles =
+    entries.length <= WIDE_COLUMN_COUNT ||
+    entries.some(({ label }) => LONG_WORD_PATTERN.test(label));
 
   return (
     <Carousel
       items={entries}
       focusedIndex={findFocusedIndex(entries, focusedId)}
-      columnCount={columnCount}
+      columnCount={hasWideTiles ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT}
       renderItem={(entry) => <MenuTile entry={entry} isFocused={entry.id === focusedId} />}
     />
   );
