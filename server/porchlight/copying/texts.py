@@ -57,15 +57,7 @@ class TextCopier:
             # The host's own words are the best translation into the origin's language.
             manual_texts[self._origin.source_lang] = source
             manual_texts.pop(self._target.source_lang, None)
-            row = rows[self._target.source_lang]
-            if row.is_source_changed or _list_filled_fields(row.text) != _list_filled_fields(
-                source
-            ):
-                raise ApiError(
-                    ErrorCode.COPY_TRANSLATION_UNAVAILABLE,
-                    f"Item {entity_id} has no complete, current translation into {row.lang}",
-                )
-            source = row.text
+            source = _require_usable_translation(rows[self._target.source_lang], source)
 
         return TextCopy(
             source=source.map_blocks(self._redact_credentials),
@@ -102,6 +94,16 @@ class TextCopier:
         for span in reversed(merge_spans(text, spans)):
             text = text[: span.start] + REDACTION_MARK + text[span.end :]
         return text
+
+
+def _require_usable_translation(row: TranslationModel, source: GuideText) -> GuideText:
+    is_complete = _list_filled_fields(row.text) == _list_filled_fields(source)
+    if row.is_source_changed or not is_complete:
+        raise ApiError(
+            ErrorCode.COPY_TRANSLATION_UNAVAILABLE,
+            f"Item {row.entity_id} has no complete, current translation into {row.lang}",
+        )
+    return row.text
 
 
 def _list_filled_fields(text: GuideText) -> list[str]:

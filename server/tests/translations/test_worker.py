@@ -1,11 +1,12 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 import time_machine
 
 from porchlight.clock import get_current_time
-from porchlight.translations import worker
+from porchlight.translations import queue, worker
 from porchlight.translations.queue import LEASE_DURATION, claim_pending_translations
 from porchlight.translations.translator import TransientTranslatorError, TranslatorError
 from tests.support.api import create_property, find_section, get_property_path, sign_up
@@ -119,6 +120,21 @@ def test_other_error_fails_without_a_retry(host, property_path, translator, erro
 
     assert get_states(section) == ALL_FAILED
     assert translator.call_count == len(TARGET_LANGS)
+
+
+@pytest.mark.parametrize("function_name", ["claim_pending_translations", "complete_job"])
+def test_worker_outlives_a_database_error(host, property_path, context, monkeypatch, function_name):
+    failing_function = Mock(side_effect=ConnectionError("database unavailable"))
+    with monkeypatch.context() as patch:
+        patch.setattr(queue, function_name, failing_function)
+        save_section(host, property_path, "checkout", body="Lock up")
+        wait_until(lambda: failing_function.called)
+
+    with time_machine.travel(get_current_time() + 2 * LEASE_DURATION):
+        context.translation_worker.wake()
+        guide = wait_for_translations(host, property_path)
+
+    assert get_states(find_section(guide, "checkout")) == ALL_DONE
 
 
 def test_invented_value_fails_only_its_language(host, property_path, translator):
