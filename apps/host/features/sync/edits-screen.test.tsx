@@ -93,6 +93,52 @@ test('Edit opens the rejected text, and saving replaces the rejected edit', asyn
   expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
 });
 
+const TEXT = 'Typed in the cellar';
+const REJECTED_EDITS = {
+  property: async () => ({ type: 'updateProperty', values: { name: TEXT } }),
+  'new section': async () => ({ type: 'createSection', values: { id: randomUUID(), title: TEXT } }),
+  'new place': async () => ({
+    type: 'createPlace',
+    values: { id: randomUUID(), name: 'Cove', category: 'park', lat: 37, lng: -8, hostNote: TEXT },
+  }),
+  'new occasion': async () => ({
+    type: 'createOccasion',
+    values: {
+      id: randomUUID(),
+      type: 'birthday',
+      title: TEXT,
+      startAt: '2099-05-01T10:00:00Z',
+      endAt: '2099-05-02T10:00:00Z',
+    },
+  }),
+  caption: async (property) => ({
+    type: 'updatePhoto',
+    itemId: await property.createPhoto(),
+    values: { caption: TEXT },
+  }),
+  translation: async (property) => ({
+    type: 'setTranslation',
+    itemId: await property.createSection(),
+    lang: 'de',
+    values: { title: TEXT },
+  }),
+};
+
+test.each(Object.keys(REJECTED_EDITS))('Edit opens the text of a rejected %s', async (kind) => {
+  const { services, network, property, enqueueEdit } = await renderEdits();
+  const edit = await REJECTED_EDITS[kind](property);
+  network.intercept(async (request, forward) =>
+    request.method === 'GET' ? forward() : buildErrorResponse(413, 'request_too_large'),
+  );
+  await act(() => services.guideCache.refreshGuide(property.id));
+  await enqueueEdit(edit);
+  await screen.findByText('This is too large to save.');
+
+  await pressButton(/^Edit:/);
+
+  expect(await screen.findByDisplayValue(TEXT)).toBeOnTheScreen();
+});
+
 test('Discard asks first, and the edit is never sent', async () => {
   const { setOnline, network, editCheckout } = await renderEdits();
   setOnline(false);

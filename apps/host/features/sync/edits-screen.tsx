@@ -6,6 +6,7 @@ import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { EmptyState } from '@/components/empty-state';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section-heading';
 import { useListProps } from '@/components/use-list-props';
@@ -18,7 +19,7 @@ import { useProperties } from '@/lib/guide/use-properties';
 import { useServices } from '@/lib/services/services-context';
 
 import { EditCard } from './edit-card';
-import { QueueNotices } from './queue-notices';
+import { useQueueProblem } from './use-queue-problem';
 
 const GROUP_BADGES = {
   rejected: { tone: 'error', icon: 'alert-circle' },
@@ -35,9 +36,7 @@ export function EditsScreen(): ReactElement {
   const { properties } = useProperties();
   const edits = useEditQueue((state) => state.edits);
   const hasLoadFailed = useEditQueue((state) => state.hasLoadFailed);
-  const hasUnlistedEdits = useEditQueue(
-    (state) => state.hasLoadFailed || state.unreadableCount > 0,
-  );
+  const problem = useQueueProblem();
   const listProps = useListProps();
   const format = useFormat();
   const nowMs = useNow();
@@ -82,9 +81,13 @@ export function EditsScreen(): ReactElement {
         sections={groups}
         keyExtractor={({ id }) => id}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={QueueNotices}
+        ListHeaderComponent={
+          problem && edits.length > 0 ? <Notice tone="warning" message={problem} /> : null
+        }
         ListEmptyComponent={
-          hasUnlistedEdits ? null : (
+          problem ? (
+            <EmptyState art="error" title={t('common:loadFailed')} message={problem} />
+          ) : (
             <EmptyState art="done" title={t('empty.title')} message={t('empty.message')} />
           )
         }
