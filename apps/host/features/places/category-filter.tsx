@@ -23,12 +23,21 @@ const ACTIVE_FONT = {
   color: colors.textOnNavy,
 } as const;
 
+/** Fits the longest label, and cuts the last visible segment in half to show that more follow. */
+function computeSegmentWidth(labels: string[], fontScale: number, visibleWidth: number): number {
+  const labelLength = Math.max(...labels.map((label) => label.length));
+  const minWidth = labelLength * FONT.fontSize * fontScale * CHARACTER_WIDTH_RATIO + spacing.md;
+  if (minWidth * labels.length <= visibleWidth) return minWidth;
+  const visibleCount = Math.floor(visibleWidth / minWidth - 0.5) + 0.5;
+  return visibleCount < 1 ? minWidth : visibleWidth / visibleCount;
+}
+
 interface Props {
   value: PlaceFilter;
   onChange: (filter: PlaceFilter) => void;
 }
 
-/** The segments are equally wide and fit the longest label, so the control scrolls sideways. */
+/** The library's segments are equally wide, so on a phone the control scrolls sideways. */
 export function CategoryFilter({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation('places');
   const language = useLanguage();
@@ -38,8 +47,7 @@ export function CategoryFilter({ value, onChange }: Props): ReactElement {
   const labels = FILTERS.map((filter) =>
     filter === 'all' ? t('filter.all') : getCategoryLabel(filter, language),
   );
-  const labelLength = Math.max(...labels.map((label) => label.length));
-  const segmentWidth = labelLength * FONT.fontSize * fontScale * CHARACTER_WIDTH_RATIO + spacing.xl;
+  const segmentWidth = computeSegmentWidth(labels, fontScale, windowWidth - spacing.lg);
   const selectedIndex = FILTERS.indexOf(value);
 
   const centeringOffset = spacing.lg + (selectedIndex + 0.5) * segmentWidth - windowWidth / 2;

@@ -1,5 +1,5 @@
 import { FIELD_LIMITS } from '@porchlight/api-client';
-import { colors, radii } from '@porchlight/theme';
+import { colors, radii, spacing } from '@porchlight/theme';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { FieldFrame } from '@/components/field-frame';
 import { FormTextField } from '@/components/form-fields';
+import { Icon } from '@/components/icon';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useDeviceAdapters, type Coordinates } from '@/lib/device-adapters';
 
 import { formatCoordinates, parseCoordinates } from './coordinates';
@@ -19,13 +21,15 @@ interface Props {
   form: UseFormReturn<PlaceValues>;
   /** The map's center until there is a pin. */
   origin: Coordinates;
+  /** Focuses the name, which scrolls the fields into view. */
+  autoFocus: boolean;
 }
 
 /**
  * A place's name, position and address. The coordinates can also be typed, because a map is of no
  * use with a screen reader, without tiles while offline, or in a build that has none.
  */
-export function LocationFields({ form, origin }: Props): ReactElement {
+export function LocationFields({ form, origin, autoFocus }: Props): ReactElement {
   const { t } = useTranslation(['places', 'common']);
   const { MapView } = useDeviceAdapters();
   const [isPinning, setIsPinning] = useState(false);
@@ -54,10 +58,11 @@ export function LocationFields({ form, origin }: Props): ReactElement {
         name="name"
         label={t('editor.name')}
         autoCapitalize="words"
+        autoFocus={autoFocus}
         rules={{ ...FIELD_LIMITS.PlaceCreate.name, isRequired: true }}
       />
       <FieldFrame label={t('location.label')}>
-        <View style={styles.frame}>
+        <Touchable aria-label={pinAction} style={styles.frame} onPress={openPinSheet}>
           <MapView
             isInteractive={false}
             label={t('location.label')}
@@ -65,8 +70,13 @@ export function LocationFields({ form, origin }: Props): ReactElement {
             pin={pin}
             style={styles.preview}
           />
-          <Button variant="text" icon="pin-outline" label={pinAction} onPress={openPinSheet} />
-        </View>
+          <View style={styles.pinAction}>
+            <Icon name="location-outline" size={18} color="accent" />
+            <Text variant="bodyStrong" color="accent" style={styles.pinActionLabel}>
+              {pinAction}
+            </Text>
+          </View>
+        </Touchable>
       </FieldFrame>
       <FormTextField
         control={control}
@@ -113,4 +123,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   preview: { height: 128 },
+  pinAction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  pinActionLabel: { flexShrink: 1 },
 });

@@ -18,8 +18,8 @@ export function PlaceCardSkeleton(): ReactElement {
         </View>
       </Card>
       <Skeleton width={72} />
-      <Skeleton height={sizes.touchTarget} radius={radii.button} />
       <Skeleton height={96} radius={radii.card} />
+      <Skeleton height={sizes.touchTarget} radius={radii.button} />
     </SkeletonGroup>
   );
 }

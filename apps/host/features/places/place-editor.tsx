@@ -75,11 +75,9 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
           }
         />
       ) : null}
-      {hasLocationFields && <LocationFields form={form} origin={property} />}
-      <CategoryField
-        value={values.category}
-        onChange={(category) => form.setValue('category', category)}
-      />
+      {hasLocationFields && (
+        <LocationFields form={form} origin={property} autoFocus={Boolean(providerPlaceId)} />
+      )}
       <FormTextField
         multiline
         minLines={3}
@@ -88,6 +86,10 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
         label={t('editor.note')}
         placeholder={t('editor.notePlaceholder')}
         rules={FIELD_LIMITS.PlaceCreate.hostNote}
+      />
+      <CategoryField
+        value={values.category}
+        onChange={(category) => form.setValue('category', category)}
       />
       <PhotoField
         label={t('editor.photo')}

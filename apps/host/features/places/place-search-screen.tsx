@@ -27,7 +27,7 @@ function PlaceSearch({ guide }: { guide: HostGuide }): ReactElement {
     <Button
       variant="secondary"
       size="small"
-      icon="pin-outline"
+      icon="create-outline"
       label={t('search.addByHand')}
       onPress={() =>
         router.push({

@@ -27,7 +27,7 @@ export function PlaceSummary({ place, origin, ratingCount }: Props): ReactElemen
   const count = ratingCount ? ` (${formatNumber(ratingCount)})` : '';
   const facts = [
     getCategoryLabel(place.category, language),
-    formatDistance(computeDistanceMeters(origin, place)).replace(' ', '\u00a0'),
+    formatDistance(computeDistanceMeters(origin, place)),
   ];
 
   return (

@@ -24,6 +24,8 @@ import { mergeFilteredOrder } from './place-order';
 import { PlaceRow } from './place-row';
 
 const LIMIT = LIMITS.maxPlacesPerProperty;
+/** Is clamped to the content. `scrollToEnd` needs row heights, which a covered screen can lack. */
+const END_OFFSET = 100_000;
 
 function getPlaceId({ id }: Place): string {
   return id;
@@ -49,7 +51,9 @@ function PlaceList({ guide: { property, places }, onRefresh }: Props): ReactElem
   const countBeforeSearchRef = useRef(Infinity);
   useFocusEffect(
     useCallback(() => {
-      if (places.length > countBeforeSearchRef.current) listRef.current?.scrollToEnd();
+      if (places.length > countBeforeSearchRef.current) {
+        listRef.current?.scrollToOffset({ offset: END_OFFSET });
+      }
       countBeforeSearchRef.current = Infinity;
     }, [places.length]),
   );
