@@ -87,7 +87,7 @@ test('a new host follows the checklist from sign-up to a full guide on the TV', 
   for (const [page, expectedText] of [
     ['House rules', 'Please take your shoes off at the door.'],
     ['Check-out', 'Wash any dishes you used.'],
-    ['Nearby', 'Farol Velho'],
+    ['Nearby', 'Praia Escondida'],
   ]) {
     await tv.pressButton(page);
     await expect(tv.page.getByText(expectedText)).toBeVisible();

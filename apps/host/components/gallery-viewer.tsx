@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { SurfaceProvider } from './surface';
 import { Text } from './text';
 
-export interface GalleryPage {
+interface GalleryPage {
   key: string;
   /** Fills its parent. It is mounted only while its page is on or next to the screen. */
   image: ReactElement;
