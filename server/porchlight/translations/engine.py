@@ -18,7 +18,8 @@ from porchlight.translations.protected_values import ProtectionContext
 from porchlight.translations.source_text import GuideText
 from porchlight.translations.translator import Translator, TranslatorError
 
-_PHRASE_PATTERN = re.compile(r"\w(?:.*\w)?")
+# `\w` does not match the combining accent that may end a phrase.
+_PHRASE_PATTERN = re.compile(r"\w(?:.*\w)?[\u0300-\u036f]*")
 
 
 @dataclass(frozen=True)
@@ -102,5 +103,5 @@ class TranslationEngine:
         return {
             text: translation
             for text, translation in zip(texts, single_lines, strict=True)
-            if is_translation_intact(text, translation, self.context.source_lang)
+            if is_translation_intact(text, translation, self.context.source_lang, self.target_lang)
         }

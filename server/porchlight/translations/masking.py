@@ -27,6 +27,7 @@ MASK_PATTERN = re.compile(r"\bV[0-9]+Z\b", re.IGNORECASE)
 # A model sometimes repeats a word hundreds of times.
 MAX_GROWTH_FACTOR = 3
 MAX_GROWTH_MARGIN = 40
+GERMAN_PREPOSITION_SPELLINGS = ("am", "Am")
 
 _LIST_MARKER_PATTERN = re.compile(r"\s*(?:[•·]|(?:[-*>\u2013\u2014]+|\d{1,2}[.)])\s)")
 # Values that only these characters separate form one value, as in "+1 (212) 555-0100".
@@ -36,6 +37,8 @@ _VALUE_SIGN = rf"[\d#%{CURRENCY_SIGNS}]"
 _EXTENDED_MASK_PATTERN = re.compile(
     rf"{_VALUE_SIGN}\W?V[0-9]+Z|V[0-9]+Z\W?{_VALUE_SIGN}|\*V[0-9]+Z|V[0-9]+Z\*", re.IGNORECASE
 )
+# A phrase that is translated around its masks follows one, so its start counts too.
+_MERIDIEM_PATTERN = re.compile(r"(?:^|V[0-9]+Z)\s?([ap]\.\s?m|[ap]m)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -74,7 +77,9 @@ def build_template(fragments: Sequence[str]) -> str:
     return _interleave(fragments, (f"V{index}Z" for index in count()))
 
 
-def is_translation_intact(template: str, translation: str, source_lang: Language) -> bool:
+def is_translation_intact(
+    template: str, translation: str, source_lang: Language, target_lang: Language
+) -> bool:
     """Return whether unmasking `translation` would give each value once, unaltered and in order.
 
     A changed order is refused even where grammar explains it, because it cannot be told from a
@@ -89,6 +94,7 @@ def is_translation_intact(template: str, translation: str, source_lang: Language
         and set(CONTROL_CHARACTER_EXCEPT_TAB.findall(translation)) <= set(template)
         and not _EXTENDED_MASK_PATTERN.search(translation)
         and not _has_invented_value(template, prose, source_lang)
+        and not _has_invented_meridiem(template, translation, target_lang)
         and not _has_fused_values(template, translation)
     )
 
@@ -98,6 +104,14 @@ def _has_invented_value(template: str, prose: str, source_lang: Language) -> boo
     if numbers and not numbers <= find_spelled_numbers(template, source_lang):
         return True
     return bool(EMOJI_PATTERN.search(prose) or ADDRESS_PATTERN.search(prose))
+
+
+def _has_invented_meridiem(template: str, translation: str, target_lang: Language) -> bool:
+    """The translator cannot see the hour in "V0Z Uhr", so its "V0Z p.m." is a guess."""
+    meridiems = _MERIDIEM_PATTERN.findall(translation)
+    if target_lang == Language.DE:
+        meridiems = [word for word in meridiems if word not in GERMAN_PREPOSITION_SPELLINGS]
+    return len(meridiems) > len(_MERIDIEM_PATTERN.findall(template))
 
 
 def _has_fused_values(template: str, translation: str) -> bool:
@@ -123,6 +137,9 @@ def merge_spans(line: str, spans: Iterable[ValueSpan]) -> list[ValueSpan]:
                 end += 1
         if merged and _VALUE_GAP_PATTERN.fullmatch(line[merged[-1].end : start]):
             previous = merged.pop()
+            # The area code's opening parenthesis in "(030) 555 0100".
+            if ")" in line[previous.end : start] and line[: previous.start].endswith("("):
+                start = previous.start - 1
             start, end = min(start, previous.start), max(end, previous.end)
             kind = kind if kind is previous.kind else ValueKind.FACT
         merged.append(ValueSpan(start, end, kind))

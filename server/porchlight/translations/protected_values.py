@@ -1,9 +1,11 @@
 """Finds the parts of a line that must reach guests exactly as the host typed them."""
 
 import re
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from functools import lru_cache
 
 from porchlight.languages import Language
 
@@ -19,6 +21,13 @@ MIN_UNAMBIGUOUS_TERM_LENGTH = 8
 EMOJI_PATTERN = re.compile(f"[{EMOJI_CHARACTERS}]+")
 ADDRESS_PATTERN = re.compile(r"://|@\w|\w\w\.[a-z]{2}|\w\.[a-z]{2,}/|(?i:www)\.\w")
 
+# Phone keyboards and word processors substitute these characters in running text.
+_PATTERN_BY_TERM_CHARACTER = {
+    character: f"[{variants}]"
+    for variants in ("'\u2018\u2019", " \u00a0\u202f")
+    for character in variants
+}
+
 _TOKEN_PATTERN = re.compile(rf"[^\s{EMOJI_CHARACTERS}]+")
 _OPENING_PUNCTUATION = "([\"'«„“\u2018¿¡"
 _CLOSING_PUNCTUATION = ")]\"'»“”\u2019.,;:!?…"
@@ -31,9 +40,30 @@ _UNIT_PATTERN = re.compile(
     rf"|\b(?:{_CURRENCY_NAMES})\s\d"
 )
 _LOWER_CASE_AM_PATTERN = re.compile(r"\d\sam\b")
-_LETTER_CODE_PATTERN = re.compile(
-    r"(?i:code|código|codice|\bpin|password|passwort|passe|contraseña|wachtwoord|senha)"
-    r"\s?:?\s(?:(?:is|ist|lautet|est|es|è|é):?\s)?(?P<code>(?!PIN\b)[A-Z]{3,})\b"
+
+_CREDENTIAL_LABELS = r"password|passwort|kennwort|de passe|-passe|contraseña|wachtwoord|senha"
+_CODE_LABELS = rf"code|código|codice|clave|combination|\bpin|{_CREDENTIAL_LABELS}"
+_CODE_SEPARATOR = r"(?:\s(?:is|ist|lautet|est|es|è|é)\b\s?:?|\s?[:=]|\s[-\u2013])\s*"
+# "code ", "code: " or "code for the front door is ".
+_CODE_INTRODUCTION = rf"(?i:{_CODE_LABELS})(?:(?:\s[^\s.,;!?]+){{0,4}}?{_CODE_SEPARATOR}|\s)"
+# Masking "NOT" in "the code is NOT the same" would reverse the meaning for most guests.
+_EMPHASIZED_WORDS = "PIN|NOT|NEVER|ONLY|NICHT|NIE|NUR|NIET|NOOIT|PAS|JAMAIS|NON|MAI|NUNCA|SOLO"
+_UPPER_CASE_CODE_PATTERN = re.compile(
+    rf"{_CODE_INTRODUCTION}(?P<code>(?!(?:{_EMPHASIZED_WORDS})\b)[A-Z]{{3,}})(?![\w'\u2019])"
+)
+_QUOTED_CODE_PATTERN = re.compile(rf"{_CODE_INTRODUCTION}[\"«„“]\s?(?P<code>\w+)\s?[\"»“”]")
+_LABELED_PASSWORD_PATTERN = re.compile(rf"(?i:{_CREDENTIAL_LABELS})\s?:\s*(?P<code>\S+)\s*$")
+_CODE_SUFFIX_PATTERN = re.compile(r"\d\s[A-Z](?=[.,;!?)]|\s*$)")
+
+# Words that are typed against a value without a space: "Check-in:3pm", "dall'8", "€12/night".
+_ATTACHED_PREFIX_PATTERN = re.compile(
+    rf"(?:[^\W\d_]|[-/])+:(?=\d{{1,2}}(?:[:.]\d\d|h|[ap]m)|[{CURRENCY_SIGNS}]\d)"
+    rf"|(?:[^\W\d_]|-)*(?:{_CODE_LABELS}):"
+    r"|(?:l|d|all|d[ae]ll|nell|sull)['\u2019](?=\d)",
+    re.IGNORECASE,
+)
+_PRICE_RATE_PATTERN = re.compile(
+    rf"(?P<price>[\d.,]*[{CURRENCY_SIGNS}][\d.,]*)/(?:[^\W\d_]|[./])+$"
 )
 
 
@@ -66,15 +96,13 @@ def find_value_spans(line: str, context: ProtectionContext) -> list[ValueSpan]:
         *find_term_spans(line, context),
         *_find_token_spans(line),
         *_find_matching_spans(line, _UNIT_PATTERN, ValueKind.FACT),
+        *_find_matching_spans(line, _CODE_SUFFIX_PATTERN, ValueKind.FACT),
+        *_find_code_spans(line),
         *_find_matching_spans(line, EMOJI_PATTERN, ValueKind.EMOJI),
     ]
     # In German, "am" is a preposition: "Tonne 2 am Eingang".
     if context.source_lang != Language.DE:
         spans += _find_matching_spans(line, _LOWER_CASE_AM_PATTERN, ValueKind.FACT)
-    # In a line of capitals, a word in capitals is no sign of a code.
-    if not line.isupper():
-        for match in _LETTER_CODE_PATTERN.finditer(line):
-            spans.append(ValueSpan(*match.span("code"), ValueKind.FACT))
     return sorted(spans, key=lambda span: span.start)
 
 
@@ -86,10 +114,16 @@ def find_term_spans(text: str, context: ProtectionContext) -> Iterator[ValueSpan
             yield from _find_matching_spans(text, _compile_term_pattern(term), kind)
 
 
+@lru_cache
 def _compile_term_pattern(term: str) -> re.Pattern[str]:
     """Match a term without matching ordinary words, such as "guest" for the SSID "Guest"."""
     flags = re.NOFLAG if term.strip().isalpha() else re.IGNORECASE
-    pattern = re.escape(term.strip())
+    spellings = {term, unicodedata.normalize("NFC", term), unicodedata.normalize("NFD", term)}
+    alternatives = [
+        "".join(_PATTERN_BY_TERM_CHARACTER.get(char, re.escape(char)) for char in spelling.strip())
+        for spelling in sorted(spellings, key=len, reverse=True)
+    ]
+    pattern = f"(?:{'|'.join(alternatives)})"
     if len(term) < MIN_UNAMBIGUOUS_TERM_LENGTH:
         pattern = rf"(?<!\w){pattern}(?!\w)"
     return re.compile(pattern, flags)
@@ -99,13 +133,28 @@ def _find_matching_spans(text: str, pattern: re.Pattern[str], kind: ValueKind) -
     return [ValueSpan(*match.span(), kind) for match in pattern.finditer(text)]
 
 
+def _find_code_spans(line: str) -> Iterator[ValueSpan]:
+    """Yield each word that the text before it marks as a code, although it has no digit."""
+    patterns = [_QUOTED_CODE_PATTERN, _LABELED_PASSWORD_PATTERN]
+    # In a line of capitals, a word in capitals is no sign of a code.
+    if not line.isupper():
+        patterns.append(_UPPER_CASE_CODE_PATTERN)
+    for pattern in patterns:
+        for match in pattern.finditer(line):
+            yield ValueSpan(*match.span("code"), ValueKind.FACT)
+
+
 def _find_token_spans(line: str) -> Iterator[ValueSpan]:
     """Yield each whitespace-delimited token that holds a digit, a value sign or an address."""
     for match in _TOKEN_PATTERN.finditer(line):
         opened_token = match.group().lstrip(_OPENING_PUNCTUATION)
+        if prefix := _ATTACHED_PREFIX_PATTERN.match(opened_token):
+            opened_token = opened_token[prefix.end() :]
         start = match.end() - len(opened_token)
         token = opened_token.rstrip(_CLOSING_PUNCTUATION)
         if measure := _MEASURE_PATTERN.match(token):
             yield ValueSpan(start, start + measure.end(), ValueKind.FACT)
+        elif rate := _PRICE_RATE_PATTERN.match(token):
+            yield ValueSpan(start, start + rate.end("price"), ValueKind.FACT)
         elif _VALUE_SIGN_PATTERN.search(token) or ADDRESS_PATTERN.search(token):
             yield ValueSpan(start, start + len(token), ValueKind.FACT)

@@ -23,6 +23,12 @@ def translate_body(body, transform):
     return translate_text(GuideText(body=body), translator).text.body
 
 
+def translate_german_body(body, transform):
+    translator = RecordingTranslator(lambda text, _target_lang: transform(text))
+    engine = TranslationEngine(translator, ProtectionContext(Language.DE), Language.EN)
+    return asyncio.run(engine.translate_text(GuideText(body=body), {})).text.body
+
+
 def list_sent_texts(body, context=CONTEXT):
     translator = RecordingTranslator()
     translate_text(GuideText(body=body), translator, context)
@@ -35,7 +41,7 @@ def list_sent_texts(body, context=CONTEXT):
         *["7391#", "*7391#", "A4-77b", "1234 5678", "#", "2nd", "20%", "21 °C", "½", "٤٢"],
         *["€12", "12 €", "12,50€", "US$ 12", "12 EUR", "CHF 12", "12 euros", "£1,200.50"],
         *["21:30", "11 am", "11am", "11 a.m.", "3 PM", "10h30", "10 h 30", "10.30", "9:00 - 17:00"],
-        *["+351 555 010 200", "+1 (212) 555-0100", "030/555 0100"],
+        *["+351 555 010 200", "+1 (212) 555-0100", "030/555 0100", "(030) 555 0100"],
         *["https://example.com/house-map?floor=top", "www.example.org", "example.com/map"],
         *["mara+house@example.com", "@casa_azul"],
         *["🏊", "👨‍👩‍👧", "🇵🇹", "❤️", "1️⃣"],
@@ -69,7 +75,24 @@ def test_sentence_with_five_kinds_of_value_keeps_each():
     [
         ("The lockbox code is BLUE.", "The lockbox code is V0Z."),
         ("Enter the code: XKCD", "Enter the code: V0Z"),
+        ("The code for the front door is ABCD", "The code for the front door is V0Z"),
+        ("El código de la puerta es AZUL", "El código de la puerta es V0Z"),
+        ("Le code d’entrée\u00a0: BLEU", "Le code d’entrée\u00a0: V0Z"),
+        ("Gate code - BLUE", "Gate code - V0Z"),
+        ('The code is "blue".', 'The code is "V0Z".'),
+        ("Netflix password: sunshine", "Netflix password: V0Z"),
+        ("The code is 1234 A.", "The code is V0Z."),
+        ("The code is NOT the same", "The code is NOT the same"),
+        ("Password: see the router", "Password: see the router"),
+        ("Dress code: casual", "Dress code: casual"),
         ("DRESS CODE CASUAL", "DRESS CODE CASUAL"),
+        ("Check-in:3pm", "Check-in:V0Z"),
+        ("lundi-vendredi:9h-18h", "lundi-vendredi:V0Z"),
+        ("Türcode:4821#", "Türcode:V0Z"),
+        ("Log in as guest:4821", "Log in as V0Z"),
+        ("Aperto dall’8 agosto", "Aperto dall’V0Z agosto"),
+        ("Parking is €12/night", "Parking is V0Z/night"),
+        ("Kurtaxe 2,50 €/Pers./Nacht", "Kurtaxe V0Z/Pers./Nacht"),
         ("It is a 10-minute walk.", "It is a V0Z-minute walk."),
         ("Leave by (10:00), please.", "Leave by (V0Z), please."),
         ("Bring a coat, e.g. for the harbour.", "Bring a coat, e.g. for the harbour."),
@@ -80,6 +103,13 @@ def test_sentence_with_five_kinds_of_value_keeps_each():
 )
 def test_mask_covers_the_value_and_no_ordinary_word(body, expected_text):
     assert list_sent_texts(body) == [expected_text]
+
+
+@pytest.mark.parametrize("typed_ssid", ["Zoë’s Net", "Zoë's\u00a0Net", "Zoe\u0308's Net"])
+def test_ssid_is_masked_in_each_spelling_that_a_keyboard_produces(typed_ssid):
+    context = ProtectionContext(Language.EN, wifi_credentials=("Zoë's Net",))
+
+    assert list_sent_texts(f"Join {typed_ssid} first", context) == ["Join V0Z first"]
 
 
 def test_german_preposition_am_is_not_a_time():
@@ -144,6 +174,28 @@ def test_damaged_mask_is_translated_around(damage):
     body = translate_body("Gate 1111, door 2222.", lambda text: damage(text).upper())
 
     assert body == "GATE 1111, DOOR 2222."
+
+
+def test_decomposed_accent_stays_with_its_phrase():
+    outputs = {"Cafe\u0301 V0Z": "Kaffee", "Cafe\u0301": "Kaffee"}
+
+    assert translate_body("Cafe\u0301 12", outputs.get) == "Kaffee 12"
+
+
+@pytest.mark.parametrize("meridiem", ["p.m.", "pm", "am", "AM"])
+def test_guessed_meridiem_is_translated_around(meridiem):
+    outputs = {"Bis V0Z Uhr": f"By V0Z {meridiem}", "Bis": "By", "Uhr": "o'clock"}
+
+    assert translate_german_body("Bis 10 Uhr", outputs.get) == "By 10 o'clock"
+
+
+def test_meridiem_guessed_for_a_phrase_is_an_error():
+    with pytest.raises(TranslatorError):
+        translate_german_body("Bis 10 Uhr", lambda text: text.replace("Uhr", "p.m."))
+
+
+def test_german_preposition_am_may_follow_a_mask():
+    assert translate_body("Bin 2 by the gate", lambda _text: "Tonne V0Z am Tor") == "Tonne 2 am Tor"
 
 
 def test_two_values_do_not_fuse_into_a_decimal():
