@@ -46,10 +46,11 @@ class LibreTranslateTranslator:
         except httpx.RequestError as error:
             raise TransientTranslatorError(f"LibreTranslate request failed: {error!r}") from error
 
+        if response.is_server_error:
+            # The body holds an exception's message, which can quote the guide text.
+            raise TransientTranslatorError(f"LibreTranslate returned status {response.status_code}")
         if not response.is_success:
-            is_transient = (
-                response.is_server_error or response.status_code in TRANSIENT_CLIENT_ERRORS
-            )
+            is_transient = response.status_code in TRANSIENT_CLIENT_ERRORS
             error_type = TransientTranslatorError if is_transient else TranslatorError
             raise error_type(
                 f"LibreTranslate returned status {response.status_code}: "

@@ -66,8 +66,6 @@ async def test_long_input_is_batched_in_order(route):
         (400, "de is not supported", TranslatorError),
         (403, "Invalid API key", TranslatorError),
         (429, "Slowdown: 20 per 1 minute", TransientTranslatorError),
-        (500, "Cannot translate text", TransientTranslatorError),
-        (503, "Service Unavailable", TransientTranslatorError),
     ],
 )
 async def test_error_status_decides_whether_to_retry(route, status_code, message, expected_type):
@@ -77,6 +75,14 @@ async def test_error_status_decides_whether_to_retry(route, status_code, message
         await translate_to_german(["Hello"])
 
     assert raised.type is expected_type
+
+
+@pytest.mark.parametrize("status_code", [500, 503])
+async def test_server_error_is_transient_and_omits_the_body(route, status_code):
+    route.respond(status_code, json={"error": "Cannot translate text: Hello"})
+
+    with pytest.raises(TransientTranslatorError, match=f"status {status_code}$"):
+        await translate_to_german(["Hello"])
 
 
 @pytest.mark.parametrize("error_type", [httpx.ConnectError, httpx.ReadTimeout])
