@@ -6,7 +6,7 @@ from porchlight.languages import Language
 from porchlight.schemas import RequestSchema
 
 
-class TranslatorBehaviour(RequestSchema):
+class TranslatorBehavior(RequestSchema):
     """An omitted field returns to its default, so an empty body resets the translator."""
 
     delay_seconds: float = Field(default=0, ge=0)
@@ -19,9 +19,9 @@ def create_translator_control_router(translator: FakeTranslator) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
 
     @router.put("/translator")
-    def set_translator_behaviour(behaviour: TranslatorBehaviour) -> TranslatorBehaviour:
-        for name, value in behaviour:
+    def set_translator_behavior(behavior: TranslatorBehavior) -> TranslatorBehavior:
+        for name, value in behavior:
             setattr(translator, name, value)
-        return behaviour
+        return behavior
 
     return router

@@ -16,7 +16,7 @@ from porchlight.places.provider import (
 ATTRIBUTION = "© OpenStreetMap contributors"
 TIMEOUT = httpx.Timeout(8, connect=3)
 RESULT_LIMIT = 20
-NEIGHBOURHOOD_ZOOM = 11  # About 25 km
+NEIGHBORHOOD_ZOOM = 11  # About 25 km
 BUILDING_ZOOM = 16
 # `district` adds hamlets, where many holiday rentals are.
 CITY_LAYERS = ["city", "district"]
@@ -105,7 +105,7 @@ class PhotonPlaceProvider:
 
     async def search_places(self, query: str, center: Coordinates) -> list[ProviderPlace]:
         return await self._search_places(
-            httpx.QueryParams(q=query, lat=center.lat, lon=center.lng, zoom=NEIGHBOURHOOD_ZOOM)
+            httpx.QueryParams(q=query, lat=center.lat, lon=center.lng, zoom=NEIGHBORHOOD_ZOOM)
         )
 
     async def get_place_details(

@@ -4,13 +4,12 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import UTC, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 import anyio
 from anyio.abc import TaskGroup
 from anyio.to_thread import run_sync
-from apscheduler.schedulers.background import BackgroundScheduler
 
 from porchlight.context import AppContext
 from porchlight.translations import queue
@@ -41,20 +40,18 @@ class TranslationWorker:
         """Work until the block exits. Unfinished rows are claimed again when their lease ends."""
         self._loop = asyncio.get_running_loop()
         self._wake_event = asyncio.Event()
-        scheduler = BackgroundScheduler(timezone=UTC)
-        scheduler.add_job(
+        sweep_job = self._context.scheduler.add_job(
             self.sweep_queue,
             "interval",
             seconds=SWEEP_INTERVAL.total_seconds(),
             misfire_grace_time=None,
         )
-        scheduler.start()
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(self._dispatch_jobs, task_group)
             try:
                 yield
             finally:
-                scheduler.shutdown()
+                sweep_job.remove()
                 self._loop = None
                 task_group.cancel_scope.cancel()
 
