@@ -4,6 +4,7 @@ import { radii, sizes } from '@porchlight/theme';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { GuideBoundary } from '@/components/guide-boundary';
@@ -40,16 +41,18 @@ function Preview({ savedGuide }: { savedGuide: HostGuide }): ReactElement {
   }
 
   const guideView = (
-    <GuideView
-      ref={guideViewRef}
-      guide={guide}
-      now={view.asOfMs ?? nowMs}
-      language={view.language}
-      onLanguageChange={(language) => updateView({ language })}
-      page={view.page}
-      onPageChange={(page) => updateView({ page })}
-      ImageComponent={PreviewImage}
-    />
+    <View role="region" aria-label={t('tvScreen')}>
+      <GuideView
+        ref={guideViewRef}
+        guide={guide}
+        now={view.asOfMs ?? nowMs}
+        language={view.language}
+        onLanguageChange={(language) => updateView({ language })}
+        page={view.page}
+        onPageChange={(page) => updateView({ page })}
+        ImageComponent={PreviewImage}
+      />
+    </View>
   );
 
   return (

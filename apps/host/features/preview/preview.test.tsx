@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 
 const FUTURE_BIRTHDAY = {
@@ -23,10 +24,6 @@ async function createProperty(timeZone = 'Europe/Lisbon') {
 
 async function findOnTv(text: string) {
   return within(await screen.findByLabelText('TV screen')).findByText(text);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pickTime(wallClock: string) {

@@ -1,19 +1,15 @@
 import { colors, radii, shadows } from '@porchlight/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 export const TV_ASPECT_RATIO = 16 / 9;
 export const BEZEL_COLOR = '#000000';
 
 export function TvFrame({ children }: { children?: ReactNode }): ReactElement {
-  const { t } = useTranslation('preview');
   return (
     <View>
       <View style={styles.bezel}>
-        <View role="region" aria-label={t('tvScreen')} style={styles.screen}>
-          {children}
-        </View>
+        <View style={styles.screen}>{children}</View>
       </View>
       <View style={styles.stand} />
     </View>

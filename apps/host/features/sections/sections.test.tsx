@@ -1,7 +1,9 @@
 import type { PropertyCreate, SectionKind, SectionUpdate } from '@porchlight/api-client';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { submitSignIn } from '@/test-support/sign-in';
 
 async function openEditor(
   kind: SectionKind,
@@ -28,10 +30,6 @@ async function openCustomSections(titles: string[]) {
     return (await property.getGuide()).sections.filter(({ kind }) => kind === 'custom');
   }
   return { property, getCustomSections };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveEditor() {
@@ -244,6 +242,17 @@ describe('house rules', () => {
     expect(screen.getByText('0 of 50', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
+  test('reopens the sheet with its typed text after a 401', async () => {
+    const { property } = await openEditor('rules');
+    await pressButton('Add a rule');
+    setField('Rule', 'Feed the cat.');
+
+    await property.host.revokeSessions();
+    await submitSignIn(property.host.credentials);
+
+    expect(await screen.findByLabelText('Rule')).toHaveDisplayValue('Feed the cat.');
+  });
+
   test('removes a rule', async () => {
     const { property } = await openEditor('rules', { items: ['A', 'B'] });
 
@@ -316,7 +325,17 @@ describe('custom sections', () => {
     );
   });
 
-  test('deletes a section after a confirmation', async () => {
+  test('deletes a section from its menu after a confirmation', async () => {
+    const { getCustomSections } = await openCustomSections(['Parking', 'Pool']);
+
+    await pressButton('Options for Parking');
+    await pressButton('Delete section');
+    await pressButton('Delete');
+
+    await waitFor(async () => expect(await getCustomSections()).toMatchObject([{ title: 'Pool' }]));
+  });
+
+  test('deletes a section from its editor after a confirmation', async () => {
     const { getCustomSections } = await openCustomSections(['Parking']);
     await pressButton(/^Parking/);
 

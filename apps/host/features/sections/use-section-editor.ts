@@ -1,8 +1,9 @@
 import type { HostGuide, Section } from '@porchlight/api-client';
 
+import { buildSection } from '@/lib/edit-queue/pending-items';
 import { useEditor, type Editor } from '@/lib/forms/use-editor';
 
-export type SectionValues = Pick<
+type SectionValues = Pick<
   Section,
   'title' | 'body' | 'items' | 'wifiSsid' | 'wifiPassword' | 'showQr' | 'visible'
 >;
@@ -16,23 +17,13 @@ export interface SectionEditorProps {
   sectionId?: string;
 }
 
-const BLANK_VALUES: SectionValues = {
-  title: '',
-  body: '',
-  items: [],
-  wifiSsid: '',
-  wifiPassword: '',
-  showQr: true,
-  visible: true,
-};
-
 export function findSection(guide: HostGuide, sectionId?: string): Section | undefined {
   return guide.sections.find(({ id }) => id === sectionId);
 }
 
 function selectValues(guide: HostGuide, sectionId: string): SectionValues {
   const { title, body, items, wifiSsid, wifiPassword, showQr, visible } =
-    findSection(guide, sectionId) ?? BLANK_VALUES;
+    findSection(guide, sectionId) ?? buildSection(guide, { id: sectionId, title: '' }, '');
   return { title, body, items, wifiSsid, wifiPassword, showQr, visible };
 }
 

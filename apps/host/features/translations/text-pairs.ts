@@ -6,7 +6,7 @@ import {
   type TranslatableItem,
 } from '@/lib/guide/translatable-item';
 
-export const EMPTY_TEXT: GuestText = { title: '', body: '', items: [] };
+const EMPTY_TEXT: GuestText = { title: '', body: '', items: [] };
 
 /** One field in the source language and in a target language. Either side may be empty. */
 export interface TextPair {

@@ -1,6 +1,7 @@
 import type { HostGuide, SectionKind, SectionUpdate } from '@porchlight/api-client';
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse, interceptOnce, TestNetwork } from '@/test-support/test-network';
 
@@ -45,10 +46,6 @@ function createFailingNetwork() {
     return Response.json(guide);
   });
   return { network, retryBodies };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function selectLanguage(name: string) {
