@@ -96,7 +96,7 @@ def _load_items(
     return {
         collection: [
             {**row._asdict(), "translations": translations.get(row.id, {})}
-            for row in connection.execute(query, parameters)
+            for row in connection.execute(query, parameters).all()
         ]
         for collection, query in queries.items()
     }

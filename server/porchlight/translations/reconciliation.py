@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, insert, select, tuple_, update
+from sqlalchemy import Row, bindparam, delete, func, insert, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from porchlight.clock import get_current_time
@@ -24,6 +24,20 @@ from porchlight.translations.sources import load_protection_context, load_source
 RowKey = tuple[UUID, Language]
 StateRow = Row[*tuple[Any, ...]]
 ColumnValues = dict[str, Any]
+
+# The source texts that have an automatic entry in each of the other languages.
+_SELECT_COVERED_SOURCES = (
+    select(TranslationModel.entity_id, TranslationModel.source_hash)
+    .filter_by(property_id=bindparam("property_id"), source_lang=bindparam("source_lang"))
+    .where(TranslationModel.state != TranslationState.MANUAL)
+    .group_by(TranslationModel.entity_id, TranslationModel.source_hash)
+    .having(func.count() == len(Language) - 1)
+)
+_SELECT_PENDING_ENTRY = (
+    select(TranslationModel.entity_id)
+    .filter_by(property_id=bindparam("property_id"), state=TranslationState.PENDING)
+    .limit(1)
+)
 
 
 @dataclass
@@ -55,14 +69,28 @@ def reconcile_translations(
     """
     context = load_protection_context(session, property.id)
     sources = load_source_texts(session, property.id, entity_id)
-    rows = _load_rows(session, property.id, entity_id)
     keys_with_lost_terms = _find_keys_with_lost_terms(session, sources, context)
-    changes = _plan_changes(sources, rows, context, keys_with_lost_terms)
+    current_ids = set() if entity_id else _find_current_ids(session, property, sources)
+    current_ids -= {lost_id for lost_id, _lang in keys_with_lost_terms}
+    rows = _load_rows(session, property.id, entity_id, current_ids)
+    other_sources = {key: source for key, source in sources.items() if key not in current_ids}
+    changes = _plan_changes(other_sources, rows, context, keys_with_lost_terms)
     _apply_changes(session, property.id, changes)
-    pending_rows = select(TranslationModel.entity_id).filter_by(
-        property_id=property.id, state=TranslationState.PENDING
-    )
-    return session.execute(pending_rows.limit(1)).first() is not None
+    parameters = {"property_id": property.id}
+    return session.connection().scalar(_SELECT_PENDING_ENTRY, parameters) is not None
+
+
+def _find_current_ids(
+    session: Session, property: PropertyModel, sources: dict[UUID, GuideText]
+) -> set[UUID]:
+    """Find the items whose entries all match their source, without loading those entries."""
+    parameters = {"property_id": property.id, "source_lang": property.source_lang}
+    rows = session.connection().execute(_SELECT_COVERED_SOURCES, parameters).all()
+    return {
+        entity_id
+        for entity_id, source_hash in rows
+        if entity_id in sources and compute_source_hash(sources[entity_id]) == source_hash
+    }
 
 
 def _plan_changes(
@@ -97,7 +125,7 @@ def _plan_changes(
 
 
 def _load_rows(
-    session: Session, property_id: UUID, entity_id: UUID | None
+    session: Session, property_id: UUID, entity_id: UUID | None, excluded_ids: set[UUID]
 ) -> dict[RowKey, StateRow]:
     statement = select(
         TranslationModel.entity_id,
@@ -109,7 +137,9 @@ def _load_rows(
         TranslationModel.is_source_changed,
         TranslationModel.has_outdated_values,
         TranslationModel.is_inactive,
-    ).filter_by(property_id=property_id)
+    ).where(
+        TranslationModel.property_id == property_id, TranslationModel.entity_id.not_in(excluded_ids)
+    )
     if entity_id is not None:
         statement = statement.filter_by(entity_id=entity_id)
     return {(row.entity_id, row.lang): row for row in session.connection().execute(statement)}

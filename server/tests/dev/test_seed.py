@@ -1,10 +1,17 @@
 from datetime import datetime
 
 import pytest
+from fastapi.testclient import TestClient
 
 from dev.seed import DEMO_EMAIL, DEMO_PASSWORD, seed_database
 from porchlight.clock import get_current_time
 from tests.support.api import ApiUser, find_section, sign_in
+
+
+@pytest.fixture
+def client(app):
+    """Without the lifespan, because the dev server seeds before the translation worker starts."""
+    return TestClient(app)
 
 
 @pytest.fixture

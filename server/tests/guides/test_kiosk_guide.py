@@ -4,7 +4,7 @@ from sqlalchemy import update
 
 from porchlight.properties.models import PropertyModel
 from tests.support.api import get_section_path, read_json
-from tests.support.full_guide import add_occasion, add_photo, add_place
+from tests.support.content import add_item, post_occasion, post_photo, post_place
 
 GUIDE_PATH = "/v1/kiosk/guide"
 PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
@@ -36,25 +36,31 @@ def test_guide_omits_hidden_sections(host, guide, kiosk):
 
 
 def test_guide_has_future_occasions_and_omits_ended_ones(host, property_path, kiosk):
-    future_id = add_occasion(host, property_path)
-    add_occasion(host, property_path, **PAST)
+    future_id = add_item(post_occasion, host, property_path)["id"]
+    add_item(post_occasion, host, property_path, **PAST)
 
     assert list_ids(kiosk, "occasions") == {future_id}
 
 
 def test_guide_has_the_photos_in_use(host, property_path, kiosk):
-    cover_id, place_photo_id, occasion_photo_id = (add_photo(host, property_path) for _ in range(3))
-    role_ids = {add_photo(host, property_path, role=role) for role in ("welcome", "slideshow")}
+    cover_id, place_photo_id, occasion_photo_id = (
+        add_item(post_photo, host, property_path)["id"] for _ in range(3)
+    )
+    role_ids = {
+        add_item(post_photo, host, property_path, role=role)["id"]
+        for role in ("welcome", "slideshow")
+    }
     host.patch(property_path, json={"coverPhotoId": cover_id})
-    add_place(host, property_path, photoId=place_photo_id)
-    add_occasion(host, property_path, photoId=occasion_photo_id)
+    add_item(post_place, host, property_path, photoId=place_photo_id)
+    add_item(post_occasion, host, property_path, photoId=occasion_photo_id)
 
     assert list_ids(kiosk, "photos") == {cover_id, place_photo_id, occasion_photo_id, *role_ids}
 
 
 def test_guide_omits_unused_photos(host, property_path, kiosk):
-    add_photo(host, property_path)
-    add_occasion(host, property_path, photoId=add_photo(host, property_path), **PAST)
+    add_item(post_photo, host, property_path)
+    photo_id = add_item(post_photo, host, property_path)["id"]
+    add_item(post_occasion, host, property_path, photoId=photo_id, **PAST)
 
     assert list_ids(kiosk, "photos") == set()
 

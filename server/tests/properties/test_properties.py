@@ -5,7 +5,7 @@ import pytest
 from porchlight.properties import service
 from tests.support.api import build_property, create_property, read_error, read_json
 from tests.support.concurrency import run_concurrently
-from tests.support.full_guide import add_photo
+from tests.support.content import add_item, post_photo
 
 
 def test_new_account_has_no_properties(host):
@@ -107,7 +107,8 @@ def test_update_rejects_null_for_a_required_field(host, property_path):
 
 
 def test_null_removes_the_cover_photo(host, property_path):
-    read_json(host.patch(property_path, json={"coverPhotoId": add_photo(host, property_path)}))
+    photo = add_item(post_photo, host, property_path)
+    read_json(host.patch(property_path, json={"coverPhotoId": photo["id"]}))
 
     guide = read_json(host.patch(property_path, json={"coverPhotoId": None}))
 

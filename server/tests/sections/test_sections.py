@@ -3,13 +3,12 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import (
-    create_section,
     find_section,
     get_section_path,
     read_error,
     read_json,
 )
-from tests.support.full_guide import add_place
+from tests.support.content import add_item, post_place, post_section
 
 
 def list_custom_ids(guide):
@@ -18,7 +17,7 @@ def list_custom_ids(guide):
 
 @pytest.fixture
 def custom_ids(host, property_path):
-    return [create_section(host, property_path) for _ in range(3)]
+    return [add_item(post_section, host, property_path)["id"] for _ in range(3)]
 
 
 @pytest.mark.parametrize(
@@ -79,7 +78,7 @@ def test_new_sections_go_last(host, property_path, custom_ids):
 
 
 def test_custom_section_cannot_lose_its_title(host, property_path):
-    section_id = create_section(host, property_path)
+    section_id = add_item(post_section, host, property_path)["id"]
 
     response = host.patch(f"{property_path}/sections/{section_id}", json={"title": " "})
 
@@ -88,7 +87,7 @@ def test_custom_section_cannot_lose_its_title(host, property_path):
 
 def test_property_has_at_most_50_custom_sections(host, property_path):
     for _ in range(50):
-        create_section(host, property_path, title="1")
+        add_item(post_section, host, property_path, title="1")
 
     response = host.post(f"{property_path}/sections", json={"id": str(uuid4()), "title": "51"})
 
@@ -96,7 +95,7 @@ def test_property_has_at_most_50_custom_sections(host, property_path):
 
 
 def test_create_rejects_the_id_of_another_kind_of_item(host, property_path):
-    body = {"id": add_place(host, property_path), "title": "Parking"}
+    body = {"id": add_item(post_place, host, property_path)["id"], "title": "Parking"}
 
     assert read_error(host.post(f"{property_path}/sections", json=body)) == (409, "duplicate_id")
 

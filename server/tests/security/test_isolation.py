@@ -17,7 +17,8 @@ from tests.support.api import (
     sign_in,
     sign_up,
 )
-from tests.support.full_guide import COLLECTIONS, create_full_guide
+from tests.support.content import COLLECTIONS
+from tests.support.full_guide import create_full_guide
 from tests.support.operations import OPERATIONS, resolve_schema
 from tests.support.shared_app import create_shared_client
 

@@ -79,13 +79,6 @@ def get_section_path(guide, kind):
     return f"{get_property_path(guide)}/sections/{find_section(guide, kind)['id']}"
 
 
-def create_section(host, property_path, **fields):
-    """Return the new custom section's id."""
-    body = {"id": str(uuid4()), "title": "Parking", **fields}
-    read_json(host.post(f"{property_path}/sections", json=body))
-    return body["id"]
-
-
 def create_pair_code(client, device_name="Living room TV"):
     return read_json(client.post("/v1/kiosk/pair-codes", json={"deviceName": device_name}))
 

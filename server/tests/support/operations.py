@@ -1,5 +1,6 @@
 """Builds a valid request for any operation of the OpenAPI document."""
 
+import base64
 import json
 import re
 from dataclasses import dataclass
@@ -8,14 +9,14 @@ from urllib.parse import urlencode
 from uuid import uuid4
 
 from porchlight.api import build_openapi_document
-from tests.support.full_guide import encode_sample_jpeg
+from tests.support.content import encode_jpeg
 
 DOCUMENT = build_openapi_document()
 
 # Fields whose rules the schema does not express.
 EXAMPLE_BY_FIELD = {
     "body": "Some text",
-    "data": encode_sample_jpeg(),
+    "data": base64.b64encode(encode_jpeg()).decode(),
     "email": "someone@example.com",
     "endAt": "2100-01-02T00:00:00Z",
     "timeZone": "Europe/Lisbon",
