@@ -17,6 +17,8 @@ import { useDeviceAdapters, type Coordinates } from '@/lib/device-adapters';
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import type { PlaceValues } from './place-values';
 
+const PREVIEW_HEIGHT = 128;
+
 interface Props {
   form: UseFormReturn<PlaceValues>;
   /** The map's center until there is a pin. */
@@ -62,7 +64,7 @@ export function LocationFields({ form, origin, autoFocus }: Props): ReactElement
         rules={{ ...FIELD_LIMITS.PlaceCreate.name, isRequired: true }}
       />
       <FieldFrame label={t('location.label')}>
-        <Touchable aria-label={pinAction} style={styles.frame} onPress={openPinSheet}>
+        <View style={styles.frame}>
           <MapView
             isInteractive={false}
             label={t('location.label')}
@@ -70,13 +72,13 @@ export function LocationFields({ form, origin, autoFocus }: Props): ReactElement
             pin={pin}
             style={styles.preview}
           />
-          <View style={styles.pinAction}>
+          <Touchable aria-label={pinAction} style={styles.pinAction} onPress={openPinSheet}>
             <Icon name="location-outline" size={18} color="accent" />
             <Text variant="bodyStrong" color="accent" style={styles.pinActionLabel}>
               {pinAction}
             </Text>
-          </View>
-        </Touchable>
+          </Touchable>
+        </View>
       </FieldFrame>
       <FormTextField
         control={control}
@@ -122,13 +124,16 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  preview: { height: 128 },
+  preview: { height: PREVIEW_HEIGHT },
+  // Extends over the map, so that a tap there also opens the sheet.
   pinAction: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    marginTop: -PREVIEW_HEIGHT,
     padding: spacing.md,
+    paddingTop: PREVIEW_HEIGHT + spacing.md,
   },
   pinActionLabel: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ function OpeningHours({ hours }: { hours: string[] }): ReactElement {
             </Text>
           )}
           <Text variant="caption" color="secondary" style={styles.fill}>
-            {times}
+            {times.replaceAll(', ', '\n')}
           </Text>
         </View>
       ))}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: spacing.xxs },
   action: { marginRight: -spacing.sm },
   rule: { flexDirection: 'row', gap: spacing.md },
-  days: { minWidth: 64, maxWidth: '50%' },
+  days: { minWidth: 76, maxWidth: '50%' },
   map: { height: 112 },
   leadingMap: { aspectRatio: 9 / 4 },
 });

@@ -38,11 +38,6 @@ export function PlacePhotos({ propertyId, place }: Props): ReactElement {
         placeholderIcon="image-outline"
         style={styles.fill}
       />
-      {index === TILE_COUNT - 1 && hiddenCount > 0 && (
-        <View style={styles.count}>
-          <Text variant="captionStrong" style={styles.countText}>{`+${hiddenCount}`}</Text>
-        </View>
-      )}
     </Touchable>
   ));
 
@@ -64,6 +59,11 @@ export function PlacePhotos({ propertyId, place }: Props): ReactElement {
     <View style={styles.mosaic}>
       {mainTile}
       {sideTiles.length > 0 && <View style={styles.side}>{sideTiles}</View>}
+      {hiddenCount > 0 && (
+        <View aria-hidden style={styles.count}>
+          <Text variant="captionStrong" style={styles.countText}>{`+${hiddenCount}`}</Text>
+        </View>
+      )}
       {openIndex !== null && (
         <GalleryViewer pages={pages} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, gap: spacing.xxs },
   count: {
     position: 'absolute',
+    pointerEvents: 'none',
     right: spacing.sm,
     bottom: spacing.sm,
     paddingHorizontal: spacing.sm,
