@@ -3,10 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Edit } from '@/lib/edit-queue/edit';
-import { showErrorMessage } from '@/lib/flash-messages';
-import { getErrorMessage } from '@/lib/forms/error-messages';
+import { useEnqueueEdit } from '@/lib/forms/use-enqueue-edit';
 import type { UnsavedChangesGuard } from '@/lib/forms/use-unsaved-changes-guard';
-import { useServices } from '@/lib/services/services-context';
 
 import { Card } from './card';
 import { ConfirmDialog } from './confirm-dialog';
@@ -30,14 +28,14 @@ export function DeleteItemAction({
   guard,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { editQueue } = useServices();
+  const enqueueEdit = useEnqueueEdit();
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
 
   // Runs once the dialog is hidden, because iOS cannot pop a screen that presents a modal.
   function deleteIfConfirmed(): void {
     if (step !== 'confirmed') return;
     guard.leave(() => router.back());
-    editQueue.enqueueEdit(edit).catch((error) => showErrorMessage(getErrorMessage(error)));
+    void enqueueEdit(edit);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { colors, motion } from '@porchlight/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,6 +39,9 @@ export function Overlay({
   const frame = useSafeAreaFrame();
   const durationMs = useReducedMotion() ? REDUCED_DURATION_MS : motion.normalMs;
   const { justifyContent, ...animations } = PLACEMENTS[placement];
+  // `onModalHide` runs before iOS has dismissed the view controller, which is too early to present
+  // another one. `onDismiss` runs after that, but Android does not have it.
+  const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
@@ -55,7 +58,7 @@ export function Overlay({
       statusBarTranslucent
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      {...hiddenHandler}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -50,7 +50,7 @@ function DragHandle({
   );
 }
 
-export interface ReorderableRow<Item> {
+interface ReorderableRow<Item> {
   item: Item;
   index: number;
   /** The drag handle. Render it beside the row's own touchable, not inside it. */

@@ -1,11 +1,11 @@
 import { colors, fonts, fontSizes, radii, sizes, spacing } from '@porchlight/theme';
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
 import { FieldFrame } from '@/components/field-frame';
 import { Sheet } from '@/components/sheet';
 import type { DateTimePickerProps } from '@/lib/device-adapters';
+import { i18n } from '@/lib/i18n';
 
 const INPUT_LABELS = { date: 'Date', time: 'Time' };
 const INPUT_TYPES = ['date', 'time'] as const;
@@ -21,7 +21,6 @@ const INPUT_STYLE: CSSProperties = {
 };
 
 export function DateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { t } = useTranslation();
   const [changes, setChanges] = useState({});
   const [date = '', time = ''] = props.value.split('T');
   const parts = { date, time, ...changes };
@@ -34,7 +33,7 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
       onHidden={() => setChanges({})}
       footer={
         <Button
-          label={t('actions.done')}
+          label={i18n.t('actions.done')}
           disabled={parts.date === '' || parts.time === ''}
           onPress={() => props.onConfirm(`${parts.date}T${parts.time}`)}
         />

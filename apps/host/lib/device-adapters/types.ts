@@ -6,7 +6,7 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface MapMarker extends Coordinates {
+interface MapMarker extends Coordinates {
   id: string;
   title: string;
   isSelected?: boolean;

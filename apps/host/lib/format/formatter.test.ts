@@ -26,6 +26,17 @@ test('a time is written in the given time zone', () => {
   expect(createTestFormatter('en-GB').formatTime(NOW_MS, 'Europe/Lisbon')).toBe('13:00');
 });
 
+test("a time is written in a zone that the phone's system lacks", () => {
+  const { formatTime } = createTestFormatter('en-GB');
+  const { DateTimeFormat } = Intl;
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce((locale, options) => {
+    if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid time zone');
+    return new DateTimeFormat(locale, options);
+  });
+
+  expect(formatTime(NOW_MS, 'Europe/Kyiv')).toBe('15:00');
+});
+
 test("the phone's 24-hour setting overrides the locale", () => {
   const { formatTime } = createTestFormatter('en-US', { uses24HourClock: true });
 

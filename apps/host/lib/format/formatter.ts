@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { formatWallClock } from '../time-zones';
+
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
@@ -57,8 +59,13 @@ export function createFormatter({
   const dayOptions: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short' };
 
   function createInstantFormatter(options: Intl.DateTimeFormatOptions): InstantFormatter {
-    return (instant, timeZone) =>
-      new Intl.DateTimeFormat(localeTag, { ...options, timeZone }).format(new Date(instant));
+    return (instant, timeZone) => {
+      const date = new Date(instant);
+      if (timeZone === undefined) return new Intl.DateTimeFormat(localeTag, options).format(date);
+      // Hermes throws for a zone that the phone's system lacks, so the bundled data converts it.
+      const wallClock = new Date(`${formatWallClock(date.getTime(), timeZone)}:00Z`);
+      return new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' }).format(wallClock);
+    };
   }
 
   function formatDateTime(instant: Instant, timeZone?: string): string {

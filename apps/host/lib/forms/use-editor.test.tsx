@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { submitSignIn } from '@/test-support/sign-in';
 import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
@@ -11,17 +13,13 @@ async function openEditor() {
   const property = await host.createProperty();
   await property.updateSection('checkout', { title: 'Leaving', body: 'Leave by 10:00.' });
   const app = await renderApp({ host, route: `/properties/${property.id}` });
-  await userEvent.press(await screen.findByRole('button', { name: /^Check-out/ }));
+  await pressButton(/^Check-out/);
   await screen.findByDisplayValue('Leave by 10:00.');
   return { ...app, host, property };
 }
 
 function typeMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a save sends only the changed fields', async () => {
@@ -85,6 +83,24 @@ test("the server's field error is shown with the text that caused it", async () 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Refused text');
 });
 
+test('a save that is refused after the editor closed is kept as a rejected edit', async () => {
+  const { network, services } = await openEditor();
+  network.intercept(
+    interceptOnce('PATCH', async () => {
+      act(() => router.back());
+      return buildErrorResponse(400, 'bad_request');
+    }),
+  );
+
+  typeMessage('Refused text');
+  await pressButton('Save');
+
+  await screen.findByText("1 edit couldn't be saved.");
+  expect(services.editQueue.store.getState().edits).toMatchObject([
+    { edit: { values: { body: 'Refused text' } } },
+  ]);
+});
+
 test('a failed storage write is reported and keeps the text', async () => {
   await openEditor();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk is full'));
@@ -126,6 +142,16 @@ describe('going back', () => {
     await pressButton('Discard');
 
     expect(await screen.findByRole('button', { name: /^House rules/ })).toBeOnTheScreen();
+  });
+
+  test('to the home screen continues once the changes are discarded', async () => {
+    await openEditor();
+    typeMessage('My unsaved text');
+
+    act(() => router.dismissTo('/'));
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Account')).toBeOnTheScreen();
   });
 
   test('after a save does not ask, even if the server trimmed the text', async () => {

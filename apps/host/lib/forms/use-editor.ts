@@ -113,11 +113,23 @@ export function useEditor<Values extends FieldValues>(
   // A save that meets a 401 is already in the queue, so its text needs no second copy.
   useDraftRecovery(form, () => (isSaving ? undefined : getChanges()));
 
+  // The host can leave during a save without a question, because the guide shows the queued edit.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function submitEdit(edit: Edit): Promise<'saved' | 'queued'> {
     const replacesEditId = rejectedEdit?.edit.type === edit.type ? rejectedEdit.id : undefined;
     if (isUpdate(edit) && areValuesEqual(edit.values, {}) && !replacesEditId) return 'saved';
     try {
-      return await editQueue.submitEdit(edit, { replacesEditId });
+      return await editQueue.submitEdit(edit, {
+        replacesEditId,
+        isEditorOpen: () => isMountedRef.current,
+      });
     } catch (error) {
       if (error instanceof ApiError) onRefused?.(error);
       throw error;

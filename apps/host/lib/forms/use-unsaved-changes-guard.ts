@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
@@ -15,7 +15,8 @@ export interface UnsavedChangesGuard {
 
 /** Holds back the header's back button, Android's back button and the iOS swipe while dirty. */
 export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` names it as the source, and a parent stack then drops the action.
+  const navigation = useNavigationContainerRef();
   const [isConfirming, setIsConfirming] = useState(false);
   const blockedActionRef = useRef<NavigationAction | null>(null);
   const isLeavingRef = useRef(false);
