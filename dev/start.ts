@@ -46,7 +46,7 @@ async function startAll(): Promise<void> {
       {
         name: 'server',
         // Listens on every interface, so that a phone or TV on the same network can connect.
-        command: `.venv/bin/python -m dev.main --host 0.0.0.0 --port ${apiPort}`,
+        command: `.venv/bin/python -m dev.main --host 0.0.0.0 --port ${apiPort} --kiosk-port ${kioskPort}`,
         cwd: SERVER_DIRECTORY,
         env: { PYTHONUNBUFFERED: '1' },
       },

@@ -11,6 +11,7 @@ from starlette.middleware.cors import CORSMiddleware
 from dev.control_router import create_control_router
 from dev.fake_place_provider import FakePlaceProvider
 from dev.fake_translator import FakeTranslator
+from dev.kiosk_redirect import create_kiosk_redirect_router
 from dev.place_provider_control import create_place_provider_control_router
 from dev.printing_mailer import PrintingMailer
 from dev.recording_notifier import RecordingKioskNotifier
@@ -75,6 +76,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--no-seed", action="store_true", help="start without the demo host")
+    parser.add_argument("--kiosk-port", type=int, help="redirect /tv to the bundler on this port")
     storage = parser.add_mutually_exclusive_group()
     storage.add_argument("--database-url", default=DEFAULT_DATABASE_URL)
     storage.add_argument("--in-memory", action="store_true", help="keep nothing after exit")
@@ -84,6 +86,8 @@ def parse_arguments() -> argparse.Namespace:
 def main() -> None:
     arguments = parse_arguments()
     app = create_dev_app(IN_MEMORY_DATABASE_URL if arguments.in_memory else arguments.database_url)
+    if arguments.kiosk_port:
+        app.include_router(create_kiosk_redirect_router(arguments.kiosk_port))
     prepare_database(app.state.context, should_seed=not arguments.no_seed)
     uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
 
