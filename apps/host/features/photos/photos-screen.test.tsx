@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 
 import { getSamplePicturePath } from '../../../../dev/api-driver';
@@ -30,10 +31,6 @@ async function openPhotos({ photoCount = 0 } = {}) {
   for (let count = 0; count < photoCount; count += 1) await property.createPhoto();
   const app = await renderApp({ host, route: `/properties/${property.id}/photos` });
   return { app, property };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('explains a denied library permission without opening the picker', async () => {
