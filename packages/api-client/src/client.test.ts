@@ -89,6 +89,23 @@ test.each([200, 401, 403, 502])(
   },
 );
 
+test("treats a proxy's 413 page as a refusal of the request", async () => {
+  const api = createClient(async () => buildHtmlResponse(413));
+
+  await expect(api.GET('/v1/properties')).rejects.toMatchObject({
+    name: 'ApiError',
+    status: 413,
+    code: 'request_too_large',
+  });
+});
+
+test('treats a truncated JSON body as a network error', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  const api = createClient(async () => new Response('[{"name":"Ca', { headers }));
+
+  await expect(api.GET('/v1/properties')).rejects.toThrow(NetworkError);
+});
+
 test('times out when no response arrives', async () => {
   jest.useFakeTimers();
   const api = createClient((_request, { signal }) => waitForAbort(signal));

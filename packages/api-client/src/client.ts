@@ -29,7 +29,10 @@ async function bufferResponse(response: Response): Promise<Response> {
     return new Response(null, init);
   }
   if (response.ok && contentType.startsWith('application/json')) {
-    return new Response(await response.text(), init);
+    const text = await response.text();
+    // On Android, expo/fetch resolves with the partial body of a broken connection. This throws.
+    JSON.parse(text);
+    return new Response(text, init);
   }
   if (response.ok && contentType.startsWith('image/')) {
     return new Response(await response.blob(), init);

@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorResponse, FieldError } from './schema.generated';
 
-/** An error response that carries the API's own JSON error body. */
+/** An error response that carries the API's own JSON error body, or a proxy's 413. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly status: number;
@@ -56,6 +56,11 @@ function parseErrorBody(text: string): ErrorResponse | null {
 /** Consumes a response that is not the expected success and returns the error that describes it. */
 export async function readResponseError(response: Response): Promise<ApiError | NetworkError> {
   const body = response.ok ? null : parseErrorBody(await response.text());
+  if (body === null && response.status === 413) {
+    // A reverse proxy's size limit refuses the same request every time, so it is not transient.
+    const message = 'A proxy refused the request body with status 413';
+    return new ApiError(413, { code: 'request_too_large', message, fieldErrors: [] });
+  }
   if (body === null) {
     const contentType = response.headers.get('Content-Type');
     return new NetworkError(
