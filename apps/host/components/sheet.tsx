@@ -34,7 +34,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const safeAreaStyle = {
-    marginTop: insets.top + spacing.xl2,
+    marginTop: insets.top + spacing.xl5,
     paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
   };
 
