@@ -11,6 +11,12 @@ import { planDiscard, planRetry } from './queue-changes';
 import type { EditTransport } from './send-edit';
 import { createSubmissions, type SubmissionOutcome } from './submissions';
 
+interface SubmitOptions {
+  /** The rejected edit that this one corrects. */
+  replacesEditId?: string;
+  isEditorOpen?: () => boolean;
+}
+
 /** The one write path for content. A method that cannot persist throws `EditStorageError`. */
 export interface EditQueue {
   store: StoreApi<EditQueueState>;
@@ -20,9 +26,10 @@ export interface EditQueue {
   enqueuePhoto: (propertyId: string, values: PhotoValues, sourceUri: string) => Promise<void>;
   /**
    * Enqueues an editor's edit and waits briefly for the server. A refusal in that time throws its
-   * `ApiError` and leaves nothing in the queue, because the editor still holds the text.
+   * `ApiError`. The edit then leaves the queue, because the editor still holds the text, unless
+   * the editor has closed or the edit replaces a rejected one.
    */
-  submitEdit: (edit: Edit, options?: { replacesEditId?: string }) => Promise<SubmissionOutcome>;
+  submitEdit: (edit: Edit, options?: SubmitOptions) => Promise<SubmissionOutcome>;
   retryEdit: (editId: string) => Promise<void>;
   discardEdit: (editId: string) => Promise<void>;
   discardPropertyEdits: (propertyId: string) => Promise<void>;
@@ -96,9 +103,10 @@ export function createEditQueue(dependencies: EditQueueDependencies): EditQueue 
         throw new EditStorageError(`The photo ${fileName} could not be queued`, { cause });
       }
     },
-    async submitEdit(edit, { replacesEditId } = {}) {
+    async submitEdit(edit, { replacesEditId, isEditorOpen = () => true } = {}) {
       const editId = await appendEdit(edit, replacesEditId);
-      const outcome = submissions.waitForOutcome(editId, editId === replacesEditId);
+      const shouldKeepEdit = (): boolean => editId === replacesEditId || !isEditorOpen();
+      const outcome = submissions.waitForOutcome(editId, shouldKeepEdit);
       sender.wake();
       return outcome;
     },

@@ -58,7 +58,7 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
     }
     const submission = submissions.take(sent.id);
     try {
-      await (submission && !submission.isReplacement
+      await (submission && !submission.shouldKeepEdit()
         ? store.changeQueue(() => ({ removed: [sent] }))
         : rejectEdit(sent, error));
     } finally {

@@ -5,15 +5,15 @@ const SUBMISSION_TIMEOUT_MS = 2_000;
 export type SubmissionOutcome = 'saved' | 'queued';
 
 interface Submission {
-  /** The edit replaces a rejected one, so it stays in the queue if it is refused again. */
-  isReplacement: boolean;
+  /** Whether a refused edit stays in the queue as rejected, instead of being removed. */
+  shouldKeepEdit: () => boolean;
   resolve: (outcome: SubmissionOutcome) => void;
   reject: (error: ApiError) => void;
 }
 
 /** The open editors that wait briefly for the server's answer to their edit. */
 export interface Submissions {
-  waitForOutcome: (editId: string, isReplacement: boolean) => Promise<SubmissionOutcome>;
+  waitForOutcome: (editId: string, shouldKeepEdit: () => boolean) => Promise<SubmissionOutcome>;
   /** Stops the timeout of an edit's submission and hands it to the caller to settle. */
   take: (editId: string) => Submission | undefined;
   resolveAllAsQueued: () => void;
@@ -31,10 +31,10 @@ export function createSubmissions(): Submissions {
 
   return {
     take,
-    waitForOutcome: (editId, isReplacement) =>
+    waitForOutcome: (editId, shouldKeepEdit) =>
       new Promise((resolve, reject) => {
         const timer = setTimeout(() => take(editId)?.resolve('queued'), SUBMISSION_TIMEOUT_MS);
-        submissions.set(editId, { isReplacement, resolve, reject, timer });
+        submissions.set(editId, { shouldKeepEdit, resolve, reject, timer });
       }),
     resolveAllAsQueued() {
       for (const editId of [...submissions.keys()]) {
