@@ -2,14 +2,14 @@ import { mkdir } from 'node:fs/promises';
 
 import { DEMO_CREDENTIALS, HostDriver } from '../dev/api-driver';
 import { findChromium } from '../dev/processes/chromium';
-import { test as base, expect } from './support/fixtures';
 import {
   startLibreTranslateStandIn,
   startPhotonStandIn,
   startProductionServer,
   startSmtpListener,
   TRANSLATOR_API_KEY,
-} from './support/production-services';
+} from '../dev/processes/production-services';
+import { test as base, expect } from './support/fixtures';
 
 const test = base.extend<{ mailMessages: string[] }>({
   mailMessages: async ({}, provide) => provide([]),

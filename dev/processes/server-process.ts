@@ -57,6 +57,10 @@ export class ServerProcess {
     this.url = `http://127.0.0.1:${port}`;
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   /** Starts the server unless it is running, and waits for its health check. */
   async start(): Promise<void> {
     if (this.child) return;

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
 import { json, text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 
 import {
@@ -12,7 +13,7 @@ import {
   PYTHON_PATH,
   SERVER_DIRECTORY,
   ServerProcess,
-} from '../../dev/processes/server-process';
+} from './server-process';
 
 export const TRANSLATOR_API_KEY = 'translator-key';
 
@@ -42,11 +43,12 @@ function startJsonServer(respond: (request: IncomingMessage) => Promise<[number,
 }
 
 /** Speaks LibreTranslate's `POST /translate`, and prefixes each text with `(target)`. */
-export function startLibreTranslateStandIn(): Promise<Listener> {
+export function startLibreTranslateStandIn(getDelayMs = (): number => 0): Promise<Listener> {
   return startJsonServer(async (request) => {
     if (request.url !== '/translate') return [404, { error: 'Not Found' }];
     const body = (await json(request)) as { q: string[]; target: string; api_key?: string };
     if (body.api_key !== TRANSLATOR_API_KEY) return [403, { error: 'Invalid API key' }];
+    await sleep(getDelayMs());
     return [200, { translatedText: body.q.map((line) => `(${body.target}) ${line}`) }];
   });
 }
@@ -54,7 +56,7 @@ export function startLibreTranslateStandIn(): Promise<Listener> {
 /** Speaks Photon's `GET /api`, and knows one city. */
 export function startPhotonStandIn(): Promise<Listener> {
   return startJsonServer(async (request) => {
-    const { pathname, searchParams } = new URL(request.url!, 'http://localhost');
+    const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
     const query = searchParams.get('q')?.toLowerCase();
     if (pathname !== '/api' || !query) return [400, { message: 'q parameter is required' }];
     const features = 'lagos'.startsWith(query) ? [PHOTON_LAGOS] : [];
@@ -76,7 +78,9 @@ export function startSmtpListener(messages: string[]): Promise<Listener> {
 }
 
 /** Migrates the database and starts the server with the commands of docs/deployment.md. */
-export async function startProductionServer(settings: Record<string, string>) {
+export async function startProductionServer(
+  settings: Record<string, string>,
+): Promise<ServerProcess> {
   const environment = {
     PORCHLIGHT_SECRET_KEY: randomBytes(32).toString('hex'),
     PORCHLIGHT_MAIL_FROM: 'Porchlight <porchlight@example.com>',
