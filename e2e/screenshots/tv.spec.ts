@@ -79,6 +79,17 @@ test('the shortest content', async ({ tv, property }) => {
   await captureScreen(tv, 'tv/place-shortest');
 });
 
+test('the shortest custom section, slideshow and occasion', async ({ tv, property }) => {
+  await property.createSection({ title: 'Gym', body: 'Floor 2.' });
+  await property.createPhoto({ picture: 'cove', role: 'slideshow', caption: '' });
+  await property.createOccasion({ title: 'Hi!', message: '' });
+  await tv.pairWith(property);
+
+  await captureScreen(tv, 'tv/occasion-shortest');
+  await capturePage(tv, 'Gym', 'tv/custom-shortest');
+  await capturePage(tv, 'Photos', 'tv/slideshow-shortest');
+});
+
 test('the longest sections, in German', async ({ tv, host }) => {
   const title = createLongText(80);
   const body = `${createLongText(600)}\n\n${createLongText(3398)}`;
@@ -90,6 +101,7 @@ test('the longest sections, in German', async ({ tv, host }) => {
     body,
   });
   await property.updateSection('rules', { items: Array(50).fill(createLongText(300)) });
+  await property.updateSection('checkout', { body });
   await property.createPhoto({ picture: 'kitchen', role: 'welcome' });
   await property.createPhoto({ picture: 'cove', role: 'slideshow', caption: createLongText(140) });
   await property.createSection({ title, body });
@@ -102,6 +114,7 @@ test('the longest sections, in German', async ({ tv, host }) => {
   await capturePage(tv, 'Weiterlesen', 'tv/welcome-longest');
   await capturePage(tv, 'WLAN', 'tv/wifi-longest');
   await capturePage(tv, 'Hausregeln', 'tv/rules-longest');
+  await capturePage(tv, 'Abreise', 'tv/checkout-longest');
   await capturePage(tv, 'Fotos', 'tv/slideshow-longest');
   await capturePage(tv, title, 'tv/custom-longest');
 

@@ -52,7 +52,7 @@ export function TextPageLayout({
     >
       <View style={styles.textColumn}>
         <PageTitle icon={icon} title={title} />
-        <ScrollPane>{children}</ScrollPane>
+        <ScrollPane fadeColor={scrimColor}>{children}</ScrollPane>
       </View>
       {aside}
     </LinearGradient>

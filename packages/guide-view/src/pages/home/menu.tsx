@@ -61,7 +61,7 @@ function MenuTile({ entry, isFocused }: { entry: MenuEntry; isFocused: boolean }
 
 const styles = StyleSheet.create({
   tile: {
-    height: 156,
+    height: 168,
     justifyContent: 'space-between',
     paddingHorizontal: 22,
     paddingVertical: 20,

@@ -41,7 +41,7 @@ export function PlacePage({ place }: { place: Place }): ReactElement {
             </TvText>
             <PlaceFacts place={place} hasRatingCount />
           </View>
-          <ScrollPane>
+          <ScrollPane fadeColor={colors.navyDark}>
             <PlaceDetails place={place} />
             {!hasDetails && <MapCard place={place} qrCodeSize={320} />}
           </ScrollPane>
