@@ -30,7 +30,8 @@ export function IconButton({
   color = 'primary',
   disabled = false,
 }: Props): ReactElement {
-  const { fill, tint } = VARIANTS[variant];
+  // Translucent gold on navy turns olive, so a disabled button loses its fill.
+  const { fill, tint } = VARIANTS[disabled ? 'plain' : variant];
   return (
     <Touchable
       aria-label={label}

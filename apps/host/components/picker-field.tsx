@@ -19,7 +19,7 @@ export function PickerValue({ value, placeholder, icon, hasError }: ValueProps):
   return (
     <View style={useFieldBoxStyle(hasError)}>
       {icon && <Icon name={icon} size={18} />}
-      <Text color={value ? 'primary' : 'muted'} style={styles.value}>
+      <Text color={value ? 'primary' : 'muted'} numberOfLines={2} style={styles.value}>
         {value || placeholder}
       </Text>
       <Icon name="chevron-down" size={18} />
@@ -61,6 +61,6 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.md },
+  value: { flex: 1, marginVertical: spacing.md },
   disabled: { opacity: 0.5 },
 });

@@ -9,6 +9,7 @@ import {
 } from '@porchlight/guide-view';
 
 import type { IconName } from '@/components/icon';
+import { GUIDE_TILE_NAMES } from '@/features/dashboard/tiles';
 
 export interface CopyItem {
   id: string;
@@ -51,6 +52,7 @@ export function listCopyItems(
   return {
     sections: source.sections
       .filter((section) => section.kind !== 'wifi' && hasSectionContent(section))
+      .sort((a, b) => GUIDE_TILE_NAMES.indexOf(a.kind) - GUIDE_TILE_NAMES.indexOf(b.kind))
       .map((section) => ({
         id: section.id,
         title:

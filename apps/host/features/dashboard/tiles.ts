@@ -1,4 +1,5 @@
 import type { HostGuide } from '@porchlight/api-client';
+import { SECTION_ICONS } from '@porchlight/guide-view';
 import { router } from 'expo-router';
 
 import type { IconName } from '@/components/icon';
@@ -21,11 +22,7 @@ export const TV_TILE_NAMES = ['kiosk', 'preview'] as const;
 export type TileName = (typeof GUIDE_TILE_NAMES)[number] | (typeof TV_TILE_NAMES)[number];
 
 export const TILE_ICONS: Record<TileName, IconName> = {
-  welcome: 'heart-outline',
-  wifi: 'wifi',
-  rules: 'list',
-  checkout: 'log-out-outline',
-  custom: 'book-outline',
+  ...SECTION_ICONS,
   places: 'map-outline',
   photos: 'images-outline',
   occasions: 'gift-outline',

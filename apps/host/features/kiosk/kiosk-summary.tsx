@@ -20,7 +20,7 @@ interface Props {
 
 /** The kiosk's name and status under a drawn TV, which is dimmed while the kiosk is offline. */
 export function KioskSummary({ property, deviceName, badge }: Props): ReactElement {
-  const coverSource = usePhotoSource(property.id, property.coverPhotoId, 'thumbnail');
+  const coverSource = usePhotoSource(property.id, property.coverPhotoId, 'full');
   return (
     <SurfaceProvider value="navy">
       <View style={styles.summary}>

@@ -80,6 +80,13 @@ function OccasionEditor({ guide, title: screenTitle, occasionId }: Props): React
       title={screenTitle}
       headerRight={<PreviewButton page={{ name: 'occasion', itemId }} editor={editor} />}
     >
+      {occasionId === undefined && (
+        <TemplatePicker
+          templates={templates}
+          hasTypedText={title !== '' || message !== ''}
+          onApply={applyTemplate}
+        />
+      )}
       <FieldFrame label={t('editor.type')}>
         <View role="radiogroup" aria-label={t('editor.type')} style={styles.types}>
           {OCCASION_TYPES.map((option) => (
@@ -107,13 +114,6 @@ function OccasionEditor({ guide, title: screenTitle, occasionId }: Props): React
         label={t('editor.message')}
         rules={{ ...FIELD_LIMITS.OccasionCreate.message, validate }}
       />
-      {occasionId === undefined && (
-        <TemplatePicker
-          templates={templates}
-          hasTypedText={title !== '' || message !== ''}
-          onApply={applyTemplate}
-        />
-      )}
       <ScheduleFields form={form} timeZone={timeZone} />
       <ScheduleNotices
         draft={resolveOccasionValues({ id: itemId, startAt, endAt }, timeZone)}

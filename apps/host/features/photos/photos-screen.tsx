@@ -74,6 +74,7 @@ function PhotoLibrary({ guide: { property, photos }, onRefresh }: Props): ReactE
       <Button
         variant="dangerText"
         size="small"
+        icon="close"
         label={t('common:actions.close')}
         onPress={dismissErrors}
       />

@@ -42,16 +42,17 @@ interface Props {
   place: PlaceCreate;
   /** Goes beside the name. */
   action?: ReactNode;
+  hasMap: boolean;
 }
 
 /** The provider's details of a place. Without photos, the map takes their position at the top. */
-export function PlaceCard({ property, place, action }: Props): ReactElement {
+export function PlaceCard({ property, place, action, hasMap }: Props): ReactElement {
   const { t } = useTranslation('places');
   const { MapView } = useDeviceAdapters();
   const { name, address, hours = [], reviews = [], photoRefs = [], photoId = null } = place;
   const hasPhotos = photoId !== null || photoRefs.length > 0;
 
-  const map = (
+  const map = hasMap && (
     <MapView
       isInteractive={false}
       label={t('card.map', { name })}

@@ -63,6 +63,7 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
         <PlaceCard
           property={property}
           place={mergePlaceChanges(guide, { ...(savedPlace ?? draft), id: itemId }, values)}
+          hasMap={!hasLocationFields}
           action={
             !hasLocationFields && (
               <IconButton

@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
   cell: { width: '50%', paddingHorizontal: spacing.xs },
   option: {
     flexGrow: 1,
-    justifyContent: 'center',
     minHeight: sizes.input,
     paddingHorizontal: 14,
     paddingVertical: 6,

@@ -102,6 +102,7 @@ function PreviewSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <TvFrame />
+      <Skeleton height={sizes.touchTarget} radius={radii.full} />
       <Skeleton width={120} />
       <Skeleton height={sizes.input} radius={radii.card} />
       <Skeleton height={sizes.input} radius={radii.card} />

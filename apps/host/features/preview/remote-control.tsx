@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 
 const KEYS = [
@@ -12,7 +13,6 @@ const KEYS = [
   { key: 'up', icon: 'chevron-up' },
   { key: 'down', icon: 'chevron-down' },
   { key: 'right', icon: 'chevron-forward' },
-  { key: 'select', icon: 'radio-button-on' },
 ] as const;
 
 /** The keys of the TV's remote control. The scaled-down guide's own targets are small. */
@@ -29,10 +29,10 @@ export function RemoteControl({
           key={key}
           icon={icon}
           label={t(`remote.${key}`)}
-          color={key === 'select' ? 'accent' : 'primary'}
           onPress={() => onKeyPress(key)}
         />
       ))}
+      <Button variant="text" label={t('remote.select')} onPress={() => onKeyPress('select')} />
     </View>
   );
 }

@@ -86,7 +86,7 @@ export function PropertiesScreen(): ReactElement {
     }
     if (error) return <ErrorState title={t('list.errorTitle')} error={error} onRetry={refetch} />;
     return (
-      <SkeletonGroup style={styles.skeleton}>
+      <SkeletonGroup>
         <PropertyCardSkeleton />
         <PropertyCardSkeleton />
         <PropertyCardSkeleton />
@@ -97,7 +97,7 @@ export function PropertiesScreen(): ReactElement {
   return (
     <Screen
       isRoot
-      scrollable={false}
+      scrollable={!properties}
       title={t('list.title')}
       headerRight={
         <IconButton
@@ -116,5 +116,4 @@ export function PropertiesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  skeleton: { flex: 1, overflow: 'hidden', padding: spacing.lg },
 });

@@ -33,7 +33,8 @@ function useLastSyncText({ property: { kiosk }, nowMs }: Props): string {
 }
 
 export function PropertyCard({ property, nowMs }: Props): ReactElement {
-  const coverSource = usePhotoSource(property.id, property.coverPhotoId, 'thumbnail');
+  // The cover spans the screen, which is more than twice a thumbnail's width on a 3x display.
+  const coverSource = usePhotoSource(property.id, property.coverPhotoId, 'full');
   const kioskBadge = useKioskConnectionBadge(property.kiosk);
   const syncStatus = usePropertySyncStatus(property.id);
   const lastSyncText = useLastSyncText({ property, nowMs });

@@ -34,13 +34,14 @@ function CustomSectionList({ guide, refetch }: Props): ReactElement {
     () => guide.sections.filter(({ kind }) => kind === 'custom'),
     [guide.sections],
   );
-  const isEmpty = sections.length === 0;
   const isFull = sections.length >= SECTION_LIMIT;
-  const addAction = {
-    label: t('list.add'),
-    icon: 'add',
-    onPress: () => router.push(`/properties/${propertyId}/sections/new`),
-  } as const;
+  const header = isFull ? (
+    <Notice tone="info" message={t('list.limitReached', { limit: SECTION_LIMIT })} />
+  ) : (
+    <Text variant="caption" color="muted">
+      {t('list.orderHint')}
+    </Text>
+  );
 
   function reorderSections(reordered: Section[]): void {
     const orderedIds = reordered.map(({ id }) => id);
@@ -53,14 +54,12 @@ function CustomSectionList({ guide, refetch }: Props): ReactElement {
       scrollable={false}
       headerRight={<PreviewButton page={HOME_PAGE} />}
       footer={
-        !isEmpty && (
-          <>
-            {isFull && (
-              <Notice tone="neutral" message={t('list.limitReached', { limit: SECTION_LIMIT })} />
-            )}
-            <Button {...addAction} disabled={isFull} />
-          </>
-        )
+        <Button
+          icon="add"
+          label={t('list.add')}
+          disabled={isFull}
+          onPress={() => router.push(`/properties/${propertyId}/sections/new`)}
+        />
       }
     >
       <ReorderableList
@@ -76,19 +75,12 @@ function CustomSectionList({ guide, refetch }: Props): ReactElement {
             onMenuPress={() => setMenuSection(item)}
           />
         )}
-        header={
-          sections.length > 1 ? (
-            <Text variant="caption" color="secondary">
-              {t('list.orderHint')}
-            </Text>
-          ) : undefined
-        }
+        header={sections.length > 1 ? header : undefined}
         empty={
           <EmptyState
             art="sections"
             title={t('list.emptyTitle')}
             message={t('list.emptyMessage')}
-            action={addAction}
           />
         }
       />

@@ -71,7 +71,7 @@ export function RulesEditor({ guide, sectionId }: SectionEditorProps): ReactElem
   const footer = (
     <View style={styles.footer}>
       {rules.length >= MAX_RULE_COUNT ? (
-        <Notice tone="neutral" message={t('rules.limitReached', { limit: MAX_RULE_COUNT })} />
+        <Notice tone="info" message={t('rules.limitReached', { limit: MAX_RULE_COUNT })} />
       ) : (
         <>
           <Button

@@ -53,7 +53,7 @@ export function TranslationActions({ propertyId, item, lang, status }: Props): R
         onPress={() =>
           router.push(`/properties/${propertyId}/translations/${item.id}?lang=${lang}`)
         }
-        icon="pencil"
+        icon="create-outline"
       />
       {status === 'sourceChanged' && (
         <Button

@@ -4,7 +4,7 @@ import type { OccasionType, PlaceCategory, SectionKind } from '@porchlight/api-c
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const SECTION_ICONS: Record<SectionKind, IconName> = {
-  welcome: 'home-outline',
+  welcome: 'heart-outline',
   wifi: 'wifi',
   rules: 'list',
   checkout: 'log-out-outline',
