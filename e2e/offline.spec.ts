@@ -170,7 +170,7 @@ test.describe('after a restart with a waiting edit', () => {
     await phone.page.getByRole('tab', { name: 'Account' }).click();
     await phone.tap('Unsynced edits');
 
-    await expect(phone.getByText('Everything is saved')).toBeVisible();
+    await expect(phone.getByText('Everything is synced')).toBeVisible();
     expect(methods).not.toContain('PATCH');
   });
 });

@@ -56,7 +56,7 @@ test('occasions at their limit, in German', async ({ createPhone, property }) =>
   const phone = await createPhone(SMALL_GERMAN_PHONE);
   await phone.openProperty(property);
   await phone.tap('Anlässe');
-  await expect(phone.getByText('fasst 200 Anlässe')).toBeVisible();
+  await expect(phone.getByText('Mehr als 200 Anlässe')).toBeVisible();
   await captureScreen(phone, 'occasions/limit-de-320');
 
   await phone.page.getByRole('button', { name: LONGEST_TITLE }).first().click();

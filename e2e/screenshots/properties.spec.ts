@@ -24,7 +24,7 @@ test('empty property list', async ({ phone, host }) => {
     code: 'internal_error',
   });
   await phone.signIn(host.credentials);
-  await expect(phone.getByText("Couldn't load your properties")).toBeVisible();
+  await expect(phone.getByText("Couldn't load properties")).toBeVisible();
   await captureScreen(phone, 'properties/list-error');
 
   await restore();

@@ -119,7 +119,7 @@ test('waiting edits', async ({ phone, property }) => {
 
   await stopFailing();
   await phone.tap('Send now');
-  await expect(phone.getByText('Everything is saved')).toBeVisible();
+  await expect(phone.getByText('Everything is synced')).toBeVisible();
   await captureScreen(phone, 'sync/empty');
 });
 
