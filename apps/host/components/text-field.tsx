@@ -9,7 +9,7 @@ import { FieldFrame, useFieldBoxStyle, type FieldTexts } from './field-frame';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { usePalette } from './surface';
-import { MAX_FONT_SCALE, MONOSPACE_STYLE, Text } from './text';
+import { MAX_FONT_SCALE, Text } from './text';
 
 const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 13;
@@ -97,7 +97,7 @@ export function TextField({
           style={[
             styles.input,
             { color: palette.primary },
-            (isMonospace || (isRevealed && value !== '')) && MONOSPACE_STYLE,
+            (isMonospace || (isRevealed && value !== '')) && styles.monospace,
             multiline && styles.multiline,
             multiline && { minHeight: minLines * LINE_HEIGHT + 2 * VERTICAL_PADDING },
             style,
@@ -131,6 +131,7 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: fontSizes.md,
   },
+  monospace: { fontFamily: fonts.mono },
   multiline: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
   trailing: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   counter: { fontVariant: ['tabular-nums'] },

@@ -4,12 +4,6 @@ import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from '
 
 import { usePalette, type TextColor } from './surface';
 
-/** The face's ligatures would draw `!=` or `->` in a password as a single symbol. */
-export const MONOSPACE_STYLE: TextStyle = {
-  fontFamily: fonts.mono,
-  fontVariant: ['no-contextual'],
-};
-
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: fontSizes.xl3, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: fonts.bold, fontSize: fontSizes.xl2, lineHeight: 30, letterSpacing: -0.4 },
@@ -24,7 +18,7 @@ const variants = StyleSheet.create({
   label: { fontFamily: fonts.medium, fontSize: fontSizes.sm, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semibold, fontSize: fontSizes.sm, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: fontSizes.sm, lineHeight: 18 },
-  mono: { ...MONOSPACE_STYLE, fontSize: fontSizes.md, lineHeight: 22 },
+  mono: { fontFamily: fonts.mono, fontSize: fontSizes.md, lineHeight: 22 },
 });
 
 type Variant = keyof typeof variants;

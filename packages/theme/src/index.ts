@@ -49,7 +49,8 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  mono: 'JetBrainsMono_500Medium',
+  /** It must have no ligatures, such as one for `!=`: React Native cannot turn them off. */
+  mono: 'SourceCodePro_500Medium',
 } as const;
 
 export const fontSizes = {

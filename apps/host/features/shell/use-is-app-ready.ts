@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { SourceCodePro_500Medium } from '@expo-google-fonts/source-code-pro/500Medium';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { fonts } from '@porchlight/theme';
 import { useFonts } from 'expo-font';
@@ -15,7 +15,7 @@ const FONT_SOURCES = {
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
-  [fonts.mono]: JetBrainsMono_500Medium,
+  [fonts.mono]: SourceCodePro_500Medium,
   ...Ionicons.font,
 };
 

@@ -1,6 +1,6 @@
 import { colors, fonts } from '@porchlight/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 type TvTextProps = TextProps & { variant?: keyof typeof variants; color?: string };
 
@@ -14,9 +14,6 @@ export function TvText({
   return <Text allowFontScaling={false} style={[variants[variant], { color }, style]} {...props} />;
 }
 
-// Without ligatures, so that "=>" in a password shows as two characters.
-const code: TextStyle = { fontFamily: fonts.mono, fontVariant: ['no-contextual'] };
-
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 100, lineHeight: 114, letterSpacing: -2.5 },
   title: { fontFamily: fonts.bold, fontSize: 72, lineHeight: 86, letterSpacing: -1.5 },
@@ -25,7 +22,7 @@ const variants = StyleSheet.create({
   body: { fontFamily: fonts.regular, fontSize: 34, lineHeight: 50 },
   label: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 36 },
   caption: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 40 },
-  codeSmall: { ...code, fontSize: 28, lineHeight: 38 },
-  code: { ...code, fontSize: 36, lineHeight: 46 },
-  codeLarge: { ...code, fontSize: 50, lineHeight: 66 },
+  codeSmall: { fontFamily: fonts.mono, fontSize: 28, lineHeight: 38 },
+  code: { fontFamily: fonts.mono, fontSize: 36, lineHeight: 46 },
+  codeLarge: { fontFamily: fonts.mono, fontSize: 50, lineHeight: 66 },
 });
