@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
-import { useEditCounts } from '@/lib/edit-queue/use-edit-queue';
+import { useEditCounts, useEditQueue } from '@/lib/edit-queue/use-edit-queue';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -39,12 +39,19 @@ function Banner({ tone, icon, message, hasEdits }: BannerProps): ReactElement {
   );
 }
 
-/** Says that the phone is offline or that edits were rejected, and links to those edits. */
+/** Says that the phone is offline, or that edits were rejected or not loaded, and links to them. */
 export function SyncBanner(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'sync']);
   const isOnline = useIsOnline();
   const { waitingCount, rejectedCount } = useEditCounts();
+  const hasLoadFailed = useEditQueue((state) => state.hasLoadFailed);
+  const isOnEditsScreen = usePathname() === EDITS_PATH;
 
+  // The edits screen shows this message itself, with a Retry button.
+  if (hasLoadFailed && !isOnEditsScreen) {
+    const message = t('sync:notices.loadFailed');
+    return <Banner tone="error" icon="alert-circle" message={message} hasEdits />;
+  }
   if (!isOnline) {
     const message =
       waitingCount > 0 ? t('banner.waiting', { count: waitingCount }) : t('banner.offline');

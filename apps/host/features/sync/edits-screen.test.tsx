@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
 
@@ -27,14 +29,10 @@ async function renderEdits(route = '/edits') {
   return { ...app, property, enqueueEdit, editCheckout, editCheckoutWithRefusal };
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('says that everything is saved when the queue is empty', async () => {
   await renderEdits();
 
-  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
 test('lists a waiting edit with its property and text until it is sent', async () => {
@@ -47,7 +45,7 @@ test('lists a waiting edit with its property and text until it is sent', async (
   expect(screen.getByText('Casa Azul')).toBeOnTheScreen();
   expect(screen.getByText('Leave by ten.')).toBeOnTheScreen();
   setOnline(true);
-  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });
 
 test('the banner leads to a rejected edit and its reason', async () => {
@@ -65,7 +63,7 @@ test('Retry sends a rejected edit', async () => {
 
   await pressButton('Retry: Check-out');
 
-  await screen.findByText('Everything is saved');
+  await screen.findByText('Everything is synced');
   expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
 });
 
@@ -148,7 +146,7 @@ test('Discard asks first, and the edit is never sent', async () => {
   const [dialog] = await screen.findAllByLabelText('Discard this edit?');
   await userEvent.press(within(dialog).getByRole('button', { name: 'Discard' }));
 
-  await screen.findByText('Everything is saved');
+  await screen.findByText('Everything is synced');
   expect(network.requests).not.toContainEqual(expect.stringMatching(/^PATCH/));
 });
 
@@ -203,4 +201,14 @@ test('renders only the first cards of a long queue', async () => {
   );
 
   expect((await screen.findAllByText('Property details')).length).toBeLessThan(50);
+});
+
+test('the home screen says when the stored edits could not be loaded', async () => {
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('I/O error'));
+
+  await renderApp({ host: await signUpHost() });
+
+  expect(
+    await screen.findByRole('button', { name: /couldn't read your waiting edits/ }),
+  ).toBeVisible();
 });
