@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { usePreferences } from '@/lib/preferences';
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { SERVER_URL } from '@/test-support/test-network';
 
@@ -16,15 +17,24 @@ async function openAccount() {
 }
 
 async function submitDeletion(password: string) {
-  await userEvent.press(screen.getByRole('button', { name: /Delete account/ }));
+  await pressButton(/Delete account/);
   fireEvent.changeText(await screen.findByLabelText('Your password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+  await pressButton('Delete for good');
+}
+
+async function openAccountWithWaitingEdit() {
+  const { host, services, setOnline } = await openAccount();
+  const { id: propertyId } = await host.createProperty();
+  setOnline(false);
+  await act(() =>
+    services.editQueue.enqueueEdit({ propertyId, type: 'updateProperty', values: { name: 'Mar' } }),
+  );
 }
 
 test('choosing a language changes the interface at once', async () => {
   await openAccount();
 
-  await userEvent.press(screen.getByRole('button', { name: /App language/ }));
+  await pressButton(/App language/);
   await userEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
 
   expect(await screen.findByText('Abmelden')).toBeOnTheScreen();
@@ -34,7 +44,7 @@ test('"Same as phone" ends a language choice', async () => {
   usePreferences.setState({ language: 'fr' });
   await openAccount();
 
-  await userEvent.press(screen.getByRole('button', { name: /Langue de l’app/ }));
+  await pressButton(/Langue de l’app/);
   await userEvent.press(await screen.findByRole('radio', { name: /Comme le téléphone/ }));
 
   expect(await screen.findByText('Sign out')).toBeOnTheScreen();
@@ -43,22 +53,27 @@ test('"Same as phone" ends a language choice', async () => {
 test('Sign out returns to Sign-in', async () => {
   await openAccount();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('Sign out asks first while an edit waits', async () => {
-  const { host, services, setOnline } = await openAccount();
-  const { id: propertyId } = await host.createProperty();
-  setOnline(false);
-  await act(() =>
-    services.editQueue.enqueueEdit({ propertyId, type: 'updateProperty', values: { name: 'Mar' } }),
-  );
+  await openAccountWithWaitingEdit();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByText(/1 edit hasn't reached the TV/)).toBeOnTheScreen();
+});
+
+test('a confirmed sign-out with a waiting edit returns to Sign-in', async () => {
+  await openAccountWithWaitingEdit();
+  await pressButton('Sign out');
+  await screen.findByText(/1 edit hasn't reached the TV/);
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('deleting the account removes it from the server', async () => {
