@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
 
-import { OVERLONG_TITLE, setUpPhone } from './test-support/queue-fixture';
+import { freezeTimers, OVERLONG_TITLE, setUpPhone } from './test-support/queue-fixture';
 
 function refuseNextUpdate(phone) {
   phone.network.intercept(
@@ -22,6 +22,8 @@ async function reconnect(phone) {
   phone.setOnline(true);
   await phone.waitUntilSent();
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('a rejected edit is kept with its error, and later edits are sent', async () => {
   const { phone, property, editCheckout } = await setUpPhone();
@@ -102,6 +104,7 @@ test('a corrected edit replaces the rejected one', async () => {
   await editCheckout({ title: OVERLONG_TITLE });
   await phone.waitUntilSent();
   const replacesEditId = phone.edits[0].id;
+  freezeTimers();
 
   const outcome = await phone.editQueue.submitEdit(buildCheckoutEdit({ title: 'Leaving' }), {
     replacesEditId,
@@ -116,6 +119,7 @@ test('a correction that is refused too stays in the queue with its new text', as
   await editCheckout({ title: OVERLONG_TITLE });
   await phone.waitUntilSent();
   const correction = buildCheckoutEdit({ title: `${OVERLONG_TITLE}!` });
+  freezeTimers();
 
   const outcome = phone.editQueue.submitEdit(correction, { replacesEditId: phone.edits[0].id });
 

@@ -7,7 +7,7 @@ import {
   loseResponse,
 } from '@/test-support/test-network';
 
-import { setUpPhone } from './test-support/queue-fixture';
+import { freezeTimers, setUpPhone } from './test-support/queue-fixture';
 
 afterEach(() => jest.useRealTimers());
 
@@ -144,6 +144,7 @@ test('deleting an item that another phone already deleted succeeds', async () =>
 describe('submitEdit', () => {
   test('reports an accepted edit as saved', async () => {
     const { phone, buildCheckoutEdit } = await setUpPhone();
+    freezeTimers();
 
     expect(await phone.editQueue.submitEdit(buildCheckoutEdit({ body: 'Bye' }))).toBe('saved');
   });
@@ -158,7 +159,7 @@ describe('submitEdit', () => {
   test('reports an edit as queued when the server is slow', async () => {
     const { phone, buildCheckoutEdit } = await setUpPhone();
     phone.network.intercept(() => new Promise(() => {}));
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    freezeTimers();
 
     const outcome = phone.editQueue.submitEdit(buildCheckoutEdit({ body: 'Bye' }));
     await jest.advanceTimersByTimeAsync(2_000);
@@ -168,6 +169,7 @@ describe('submitEdit', () => {
 
   test('throws a refusal to the editor and keeps nothing in the queue', async () => {
     const { phone, buildCheckoutEdit } = await setUpPhone();
+    freezeTimers();
 
     const outcome = phone.editQueue.submitEdit(buildCheckoutEdit({ wifiSsid: 'Casa' }));
 

@@ -36,3 +36,8 @@ export async function setUpPhone() {
     },
   };
 }
+
+/** Stops the clock, so that `submitEdit` waits for the server however slow the machine is. */
+export function freezeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+}
