@@ -29,6 +29,12 @@ FIELD_ERROR_CODE_BY_PYDANTIC_TYPE = {
     "greater_than_equal": FieldErrorCode.OUT_OF_RANGE,
     "less_than_equal": FieldErrorCode.OUT_OF_RANGE,
 }
+# Pydantic's own message for these quotes the input or does not name the cause.
+REASON_BY_PYDANTIC_TYPE = {
+    "extra_forbidden": "This request has no such field",
+    "model_attributes_type": "Input should be a JSON object, sent as application/json",
+    "uuid_parsing": "Input should be a UUID",
+}
 ERROR_CODE_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
@@ -49,12 +55,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
+        problems = error.errors()[:MAX_FIELD_ERROR_COUNT]
         field_errors = [
             FieldError(field=_get_field_path(problem), code=_get_field_error_code(problem))
-            for problem in error.errors()[:MAX_FIELD_ERROR_COUNT]
+            for problem in problems
         ]
-        # Pydantic's own messages can quote the input.
-        message = "; ".join(f"{entry.field}: {entry.code}" for entry in field_errors)
+        message = "; ".join(map(_describe_problem, problems))
         return build_error_response(
             ApiError(ErrorCode.VALIDATION_FAILED, message, field_errors=field_errors)
         )
@@ -84,6 +90,11 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         # Starlette raises the exception again afterwards, and uvicorn logs it.
         return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))
+
+
+def _describe_problem(problem: Mapping[str, Any]) -> str:
+    reason = REASON_BY_PYDANTIC_TYPE.get(problem["type"], problem["msg"])
+    return f"{_get_field_path(problem)}: {reason}"
 
 
 def _get_field_path(problem: Mapping[str, Any]) -> str:

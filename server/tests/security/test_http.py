@@ -7,6 +7,7 @@ from porchlight.errors import STATUS_BY_ERROR_CODE, ErrorCode
 from porchlight.guides import router as guides_router
 from porchlight.limits import MAX_REQUEST_BODY_BYTES
 from tests.support.api import get_section_path, read_error
+from tests.support.content import post_occasion
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -49,6 +50,26 @@ def test_validation_error_does_not_repeat_the_input(host, guide, body):
 
     assert response.status_code == 422
     assert "sardinha" not in response.text
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [
+        ({"title": "x" * 81}, "title: String should have at most 80 characters"),
+        ({"startAt": "2099-05-01T10:00:00"}, "startAt: Input should have timezone info"),
+        ({"type": "wedding"}, "type: Input should be 'birthday', 'anniversary' or 'other'"),
+        ({"photoId": "sardinha"}, "photoId: Input should be a UUID"),
+        ({"guestName": "Mara"}, "guestName: This request has no such field"),
+    ],
+)
+def test_validation_message_names_the_cause(host, property_path, fields, expected_message):
+    assert post_occasion(host, property_path, **fields).json()["message"] == expected_message
+
+
+def test_body_without_the_json_content_type_names_the_cause(host, property_path):
+    response = host.patch(property_path, content='{"name": "Casa Verde"}')
+
+    assert "application/json" in response.json()["message"]
 
 
 def test_unexpected_error_does_not_reveal_its_message(app, host, property_path, monkeypatch):
