@@ -2,6 +2,7 @@
 
 import re
 from datetime import UTC, datetime
+from functools import partial
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -18,6 +19,8 @@ UNSET: Any = None
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 CONTROL_CHARACTER_EXCEPT_TAB = re.compile(r"[\x00-\x08\x0a-\x1f\x7f-\x9f]")
 CONTROL_CHARACTER_EXCEPT_WHITESPACE = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
+# Word processors put these into copied text, where the host can neither see nor remove them.
+PASTED_LINE_BREAK = re.compile(r"[\x0b\x0c\x85]")
 
 EARLIEST_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
@@ -52,13 +55,16 @@ class UpdateSchema(RequestSchema):
             setattr(model, name, value)
 
 
-def _create_character_validator(forbidden_character: re.Pattern[str]) -> AfterValidator:
-    def validate_characters(text: str) -> str:
-        if forbidden_character.search(text):
-            raise PydanticCustomError("invalid_characters", "must not contain control characters")
-        return text
+def _reject_characters(forbidden_character: re.Pattern[str], text: str) -> str:
+    if forbidden_character.search(text):
+        raise PydanticCustomError("invalid_characters", "must not contain control characters")
+    return text
 
-    return AfterValidator(validate_characters)
+
+def _normalize_multiline_text(text: str) -> str:
+    return _reject_characters(
+        CONTROL_CHARACTER_EXCEPT_WHITESPACE, PASTED_LINE_BREAK.sub("\n", text)
+    )
 
 
 def _require_visible_text(text: str) -> str:
@@ -74,9 +80,9 @@ def _normalize_timestamp(timestamp: datetime) -> datetime:
 
 
 # Text rules. List them after `Field(max_length=...)`, so that the limit is in the OpenAPI file.
-SINGLE_LINE = _create_character_validator(CONTROL_CHARACTER_EXCEPT_TAB)
-MULTILINE = _create_character_validator(CONTROL_CHARACTER_EXCEPT_WHITESPACE)
-PRINTABLE = _create_character_validator(CONTROL_CHARACTER)
+SINGLE_LINE = AfterValidator(partial(_reject_characters, CONTROL_CHARACTER_EXCEPT_TAB))
+MULTILINE = AfterValidator(_normalize_multiline_text)
+PRINTABLE = AfterValidator(partial(_reject_characters, CONTROL_CHARACTER))
 NOT_BLANK = AfterValidator(_require_visible_text)
 
 TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True)]

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
@@ -67,6 +67,7 @@ class SectionCreate(RequestSchema):
     """A custom section. The other kinds are created with the property."""
 
     id: UUID
+    kind: Literal[SectionKind.CUSTOM] = SectionKind.CUSTOM
     title: RequiredTitle
     body: SectionBody = ""
     visible: bool = True

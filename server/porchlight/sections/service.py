@@ -41,9 +41,7 @@ def create_section(session: Session, property: PropertyModel, request: SectionCr
         message = f"A property may have at most {MAX_CUSTOM_SECTIONS_PER_PROPERTY} custom sections"
         raise ApiError(ErrorCode.SECTION_LIMIT_REACHED, message)
     order = get_next_order(session, SectionModel.order, SectionModel.property_id == property.id)
-    session.add(
-        SectionModel(property_id=property.id, kind=SectionKind.CUSTOM, order=order, **dict(request))
-    )
+    session.add(SectionModel(property_id=property.id, order=order, **dict(request)))
 
 
 def update_section(

@@ -24,6 +24,7 @@ def custom_ids(host, property_path):
     ("kind", "fields"),
     [
         ("welcome", {"title": "Olá", "body": "  Indented\n\n• Bullet\n"}),
+        ("welcome", {"body": "CRLF\r\n\tTab\u00a0Cafe\u0301 👨‍👩‍👧"}),
         ("checkout", {"body": "🔑" * 4000, "visible": False}),
         ("rules", {"items": ["x" * 300] * 50}),
         ("wifi", {"wifiSsid": " Mara's Wi-Fi ", "wifiPassword": " tide;pool:9 ", "showQr": False}),
@@ -60,6 +61,22 @@ def test_update_names_the_invalid_field(host, guide, kind, fields, field, code):
 
     assert response.status_code == 422
     assert response.json()["fieldErrors"] == [{"field": field, "code": code}]
+
+
+def test_line_breaks_pasted_from_a_word_processor_become_newlines(host, guide):
+    response = host.patch(get_section_path(guide, "welcome"), json={"body": "One\vTwo\fThree"})
+
+    assert find_section(read_json(response), "welcome")["body"] == "One\nTwo\nThree"
+
+
+def test_create_accepts_the_kind_custom(host, property_path):
+    assert add_item(post_section, host, property_path, kind="custom")["kind"] == "custom"
+
+
+def test_create_rejects_a_built_in_kind(host, property_path):
+    response = post_section(host, property_path, kind="wifi")
+
+    assert response.json()["fieldErrors"] == [{"field": "kind", "code": "invalid"}]
 
 
 def test_edits_of_different_fields_are_both_kept(host, guide):
