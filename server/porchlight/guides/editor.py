@@ -4,7 +4,7 @@ from typing import Concatenate, ParamSpec
 
 from sqlalchemy.orm import Session
 
-from porchlight.changes.service import commit_content_change
+from porchlight.changes.service import commit_content_change, is_replay
 from porchlight.context import AppContext
 from porchlight.guides.schemas import HostGuide
 from porchlight.guides.service import load_host_guide
@@ -39,3 +39,7 @@ class GuideEditor:
     def load_guide(self) -> HostGuide:
         with self.context.database.begin_read() as session:
             return load_host_guide(session, self.property.id)
+
+    def is_replay(self) -> bool:
+        with self.context.database.begin_read() as session:
+            return is_replay(session, self.property.id, self.idempotency_key)

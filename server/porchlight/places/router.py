@@ -118,6 +118,8 @@ def delete_place(place_id: PlaceId, editor: Editor) -> HostGuide:
 @router.post(f"{PLACE_PATH}/refresh", dependencies=[PLACE_SEARCH_RATE_LIMIT])
 async def refresh_place(place_id: PlaceId, editor: Editor) -> HostGuide:
     """Fetch the details again. The note, category, order, photo and the host's edits stay."""
+    if await run_sync(editor.is_replay):
+        return await run_sync(editor.load_guide)
     reference = await run_sync(
         service.load_place_reference, editor.context.database, editor.property.id, place_id
     )

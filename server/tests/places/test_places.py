@@ -166,6 +166,14 @@ def test_refresh_of_an_unlisted_place_changes_nothing(
     assert host.get(property_path).json()["places"] == [cafe]
 
 
+def test_replayed_refresh_needs_no_provider(host, place_provider, cafe_path):
+    headers = {"Idempotency-Key": "refresh"}
+    guide = host.post(f"{cafe_path}/refresh", headers=headers).json()
+    place_provider.is_failing = True
+
+    assert host.post(f"{cafe_path}/refresh", headers=headers).json() == guide
+
+
 def test_place_added_by_hand_cannot_be_refreshed(host, property_path):
     place = add_item(post_place, host, property_path)
 
