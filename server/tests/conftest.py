@@ -16,7 +16,12 @@ from tests.support.api import create_property, get_property_path, pair_kiosk, si
 from tests.support.databases import create_migrated_database, delete_all_rows
 from tests.support.settings import build_settings
 
-hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
 hypothesis.settings.load_profile("seeded")
 
 

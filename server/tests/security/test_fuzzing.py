@@ -1,7 +1,7 @@
 """No input gives a 500. Each example is a valid request with a few fields replaced."""
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.support.api import get_property_path, pair_kiosk, sign_up
@@ -96,7 +96,7 @@ def test_no_field_value_gives_a_server_error(client, host, operation):
     is_kiosk_route = operation.security_scheme == "DeviceToken"
     user = pair_kiosk(host, get_property_path(guide)) if is_kiosk_route else host
 
-    @settings(max_examples=60, suppress_health_check=[HealthCheck.too_slow])
+    @settings(max_examples=60)
     @given(build_replacements(operation.input_schema))
     def send_request(fields):
         response = operation.send(client, operation.build_path(guide), user.headers, fields)
