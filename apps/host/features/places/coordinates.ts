@@ -27,3 +27,16 @@ export function parseCoordinates(text: string): Coordinates | null {
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(FRACTION_DIGITS)}, ${lng.toFixed(FRACTION_DIGITS)}`;
 }
+
+/** Replaces a form's `coordinates` text with `lat` and `lng`, or omits it if it cannot be parsed. */
+export function resolveCoordinates<Values extends { coordinates?: string }>({
+  coordinates = '',
+  ...otherValues
+}: Values): Omit<Values, 'coordinates'> & Partial<Coordinates> {
+  return { ...otherValues, ...parseCoordinates(coordinates) };
+}
+
+/** A `FieldNameMapper` for a form that holds `lat` and `lng` in one `coordinates` field. */
+export function mapCoordinateFieldName(apiField: string): string {
+  return apiField === 'lat' || apiField === 'lng' ? 'coordinates' : apiField;
+}

@@ -1,6 +1,6 @@
-import type { HostGuide, PlaceCategory, PlaceCreate, PlaceUpdate } from '@porchlight/api-client';
+import type { HostGuide, PlaceCategory, PlaceCreate } from '@porchlight/api-client';
 
-import { formatCoordinates, parseCoordinates } from './coordinates';
+import { formatCoordinates } from './coordinates';
 
 /** What is known of a place before the host edits it: the provider's details, or only a name. */
 export type PlaceDraft = Partial<PlaceCreate>;
@@ -25,11 +25,6 @@ export function selectPlaceValues(place: PlaceDraft): PlaceValues {
     hostNote: place.hostNote ?? '',
     photoId: place.photoId ?? null,
   };
-}
-
-/** Leaves out coordinates that cannot be parsed, which only Preview's unvalidated draft has. */
-export function buildPlaceUpdate({ coordinates = '', ...rest }: Partial<PlaceValues>): PlaceUpdate {
-  return { ...rest, ...parseCoordinates(coordinates) };
 }
 
 export function hasProviderPlace({ places }: HostGuide, providerPlaceId: string): boolean {

@@ -3,13 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useEditor, type Editor } from '@/lib/forms/use-editor';
 
+import { mapCoordinateFieldName, resolveCoordinates } from './coordinates';
 import { showDuplicateMessage } from './duplicate-message';
-import {
-  buildPlaceUpdate,
-  selectPlaceValues,
-  type PlaceDraft,
-  type PlaceValues,
-} from './place-values';
+import { selectPlaceValues, type PlaceDraft, type PlaceValues } from './place-values';
 
 export interface PlaceEditorOptions {
   guide: HostGuide;
@@ -27,7 +23,7 @@ export function mergePlaceChanges(
 ): PlaceCreate {
   const { name, category } = selectPlaceValues(draft);
   const { lat, lng } = property;
-  return { name, category, lat, lng, ...draft, ...buildPlaceUpdate(changes) };
+  return { name, category, lat, lng, ...draft, ...resolveCoordinates(changes) };
 }
 
 export function usePlaceEditor({ guide, placeId, draft }: PlaceEditorOptions): Editor<PlaceValues> {
@@ -47,8 +43,8 @@ export function usePlaceEditor({ guide, placeId, draft }: PlaceEditorOptions): E
             propertyId,
             values: mergePlaceChanges(guide, { ...draft, id: itemId }, changes),
           }
-        : { type: 'updatePlace', propertyId, itemId, values: buildPlaceUpdate(changes) },
-    getFieldName: (field) => (field === 'lat' || field === 'lng' ? 'coordinates' : field),
+        : { type: 'updatePlace', propertyId, itemId, values: resolveCoordinates(changes) },
+    getFieldName: mapCoordinateFieldName,
     onSaved: () =>
       isOpenedFromSearch ? router.dismissTo(`/properties/${propertyId}/places`) : router.back(),
     onRefused: ({ code }) => {

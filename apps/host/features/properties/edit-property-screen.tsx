@@ -10,6 +10,11 @@ import { GuideBoundary } from '@/components/guide-boundary';
 import { Screen } from '@/components/screen';
 import { useConfirmation } from '@/components/use-confirmation';
 import { PhotoField } from '@/features/photos/photo-field';
+import {
+  formatCoordinates,
+  mapCoordinateFieldName,
+  resolveCoordinates,
+} from '@/features/places/coordinates';
 import { useEditor } from '@/lib/forms/use-editor';
 
 import { DeletePropertyAction } from './delete-property-action';
@@ -17,8 +22,9 @@ import { PropertyFields } from './property-fields';
 import type { PropertyFormValues } from './property-form-values';
 
 function selectValues({ property }: HostGuide): PropertyFormValues {
-  const { name, city, country, lat, lng, timeZone, sourceLang, coverPhotoId } = property;
-  return { name, city, country, lat, lng, timeZone, sourceLang, coverPhotoId };
+  const { name, city, country, timeZone, sourceLang, coverPhotoId } = property;
+  const coordinates = formatCoordinates(property);
+  return { name, city, country, coordinates, timeZone, sourceLang, coverPhotoId };
 }
 
 interface PropertyEditorProps {
@@ -36,8 +42,9 @@ function PropertyEditor({ guide, onDeleted }: PropertyEditorProps): ReactElement
     buildEdit: ({ changes }) => ({
       type: 'updateProperty',
       propertyId: property.id,
-      values: changes,
+      values: resolveCoordinates(changes),
     }),
+    getFieldName: mapCoordinateFieldName,
     onSaved: () => router.dismissTo(`/properties/${property.id}`),
   });
   const { form } = editor;

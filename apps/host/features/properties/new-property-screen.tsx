@@ -10,6 +10,7 @@ import { OfflineNotice } from '@/components/offline-notice';
 import { Screen } from '@/components/screen';
 import { UnsavedChangesDialog } from '@/components/unsaved-changes-dialog';
 import { DraftPhotoField } from '@/features/photos/draft-photo-field';
+import { mapCoordinateFieldName, parseCoordinates } from '@/features/places/coordinates';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { showErrorMessage } from '@/lib/flash-messages';
 import { useDraftRecovery } from '@/lib/forms/use-draft-recovery';
@@ -26,8 +27,7 @@ const BLANK_VALUES = {
   name: '',
   city: '',
   country: null,
-  lat: 0,
-  lng: 0,
+  coordinates: '',
   timeZone: '',
   coverPhotoId: null,
 };
@@ -55,14 +55,15 @@ export function NewPropertyScreen(): ReactElement {
   }
 
   async function createProperty(values: PropertyFormValues): Promise<void> {
-    const { name, city, country, lat, lng, timeZone, sourceLang } = values;
+    const { name, city, country, coordinates, timeZone, sourceLang } = values;
+    const position = parseCoordinates(coordinates);
+    if (!position) throw new Error(`coordinates ("${coordinates}") must be in decimal degrees`);
     await properties.createProperty({
       id: propertyId,
       name,
       city,
       country,
-      lat,
-      lng,
+      ...position,
       timeZone,
       sourceLang,
     });
@@ -73,7 +74,7 @@ export function NewPropertyScreen(): ReactElement {
     guard.leave(() => router.replace(`/properties/${propertyId}`));
   }
 
-  const submit = useSubmit(form, createProperty);
+  const submit = useSubmit(form, createProperty, mapCoordinateFieldName);
 
   return (
     <Screen

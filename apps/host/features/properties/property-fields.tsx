@@ -6,6 +6,8 @@ import { Keyboard } from 'react-native';
 
 import { FormSelectField, FormTextField } from '@/components/form-fields';
 import { PickerField } from '@/components/picker-field';
+import { formatCoordinates, parseCoordinates } from '@/features/places/coordinates';
+import { PinField } from '@/features/places/pin-field';
 import { useFormat, useNow } from '@/lib/format';
 import { setFormValues } from '@/lib/forms/form-values';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n';
@@ -38,8 +40,12 @@ function CityField({ form }: Props): ReactElement {
   }
 
   function selectCity(city: CitySuggestion): void {
-    const { lat, lng } = city;
-    setFormValues(form, { country: city.country, lat, lng, timeZone: findTimeZone(city) });
+    setFormValues(form, {
+      country: city.country,
+      coordinates: formatCoordinates(city),
+      timeZone: findTimeZone(city),
+    });
+    form.clearErrors('coordinates');
     field.onChange(city.name);
     setIsSheetVisible(false);
   }
@@ -97,6 +103,26 @@ function TimeZoneField({ form }: Props): ReactElement | null {
   );
 }
 
+/** Appears once a city has supplied coordinates, and stays while the host retypes them. */
+function PropertyPinField({ form }: Props): ReactElement | null {
+  const { t } = useTranslation('properties');
+  const text = useWatch({ control: form.control, name: 'coordinates' });
+  const [lastValidText, setLastValidText] = useState(text);
+  if (text !== lastValidText && parseCoordinates(text)) setLastValidText(text);
+
+  const origin = parseCoordinates(lastValidText);
+  if (!origin) return null;
+  return (
+    <PinField
+      form={form}
+      name="coordinates"
+      origin={origin}
+      hint={t('pin.hint')}
+      instructions={t('pin.instructions')}
+    />
+  );
+}
+
 /** The fields that creating and editing a property have in common. */
 export function PropertyFields({ form }: Props): ReactElement {
   const { t } = useTranslation('properties');
@@ -124,6 +150,7 @@ export function PropertyFields({ form }: Props): ReactElement {
         hint={t('language.hint')}
         options={LANGUAGE_OPTIONS}
       />
+      <PropertyPinField form={form} />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import type { Property } from '@porchlight/api-client';
 
-export type PropertyFormValues = Pick<
+export interface PropertyFormValues extends Pick<
   Property,
-  'name' | 'city' | 'country' | 'lat' | 'lng' | 'timeZone' | 'sourceLang' | 'coverPhotoId'
->;
+  'name' | 'city' | 'country' | 'timeZone' | 'sourceLang' | 'coverPhotoId'
+> {
+  /** The text of the field, which the chosen city and the map pin also write. */
+  coordinates: string;
+}
