@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { usePreferences } from '@/lib/preferences';
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { submitSignIn } from '@/test-support/sign-in';
 import { buildErrorResponse } from '@/test-support/test-network';
@@ -91,7 +92,7 @@ describe('Create account', () => {
     await renderApp({ route: '/sign-up' });
     fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
     fireEvent.changeText(screen.getByLabelText('Password'), password);
-    await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+    await pressButton('Create account');
   }
 
   test('leads to the empty Properties screen', async () => {
@@ -119,15 +120,15 @@ describe('Reset password', () => {
     const host = await signUpHost();
     await renderApp();
     fireEvent.changeText(await screen.findByLabelText('E-mail'), host.credentials.email);
-    await userEvent.press(screen.getByRole('button', { name: 'Forgot password?' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Send code' }));
+    await pressButton('Forgot password?');
+    await pressButton('Send code');
     return host.waitForResetMail();
   }
 
   async function submitCode(code: string) {
     fireEvent.changeText(await screen.findByLabelText('Code'), code);
     fireEvent.changeText(screen.getByLabelText('New password'), 'a-new-password');
-    await userEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
+    await pressButton('Save and sign in');
   }
 
   test('signs in with the mailed code, even if it is pasted with spaces', async () => {
@@ -150,7 +151,7 @@ describe('Reset password', () => {
   test('can send a new code', async () => {
     await requestResetCode();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
 
     expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse } from '@/test-support/test-network';
 
@@ -19,21 +20,17 @@ function openCopy() {
   return renderApp({ host: target.host, route: `/properties/${target.id}/copy` });
 }
 
-async function tickItem(name: RegExp) {
+async function selectItem(name: RegExp) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
-async function press(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-test('copies only the ticked items', async () => {
+test('copies only the selected items', async () => {
   await source.createPlace({ name: 'Secret cove' });
   await source.createPlace({ name: 'Old mill', lat: 37.2 });
   await openCopy();
-  await tickItem(/Old mill/);
+  await selectItem(/Old mill/);
 
-  await press('Copy 1 item');
+  await pressButton('Copy 1 item');
 
   await screen.findByText('Guest guide');
   expect((await target.getGuide()).places.map((place) => place.name)).toEqual(['Old mill']);
@@ -50,12 +47,12 @@ test('offers neither Wi-Fi, occasions nor empty sections', async () => {
   expect(screen.getByText('Wi-Fi and occasions are never copied')).toBeOnTheScreen();
 });
 
-test('ticks a whole group at once', async () => {
+test('selects a whole group at once', async () => {
   await source.createSection({ body: 'Park in the lane.' });
   await source.createPlace();
   await openCopy();
 
-  await press('Select all: Sections');
+  await pressButton('Select all: Sections');
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   expect(screen.getByRole('checkbox', { name: /Secret cove/ })).not.toBeChecked();
@@ -65,7 +62,7 @@ describe('when the target already has the section', () => {
   beforeEach(async () => {
     await target.updateSection('rules', { items: ['No pets'] });
     await openCopy();
-    await tickItem(/House rules/);
+    await selectItem(/House rules/);
   });
 
   test('points that out in the list', () => {
@@ -73,16 +70,16 @@ describe('when the target already has the section', () => {
   });
 
   test('replaces it after a confirmation', async () => {
-    await press('Copy 1 item');
-    await press('Replace');
+    await pressButton('Copy 1 item');
+    await pressButton('Replace');
 
     await screen.findByText('Guest guide');
     expect((await target.getSection('rules')).items).toEqual(['No smoking']);
   });
 
   test('keeps it when the confirmation is cancelled', async () => {
-    await press('Copy 1 item');
-    await press('Cancel');
+    await pressButton('Copy 1 item');
+    await pressButton('Cancel');
 
     expect((await target.getSection('rules')).items).toEqual(['No pets']);
   });
@@ -90,12 +87,12 @@ describe('when the target already has the section', () => {
 
 test('keeps the selection when the server refuses the copy', async () => {
   const app = await openCopy();
-  await tickItem(/House rules/);
+  await selectItem(/House rules/);
   app.network.intercept(async (request, forward) =>
     request.url.endsWith('/copy') ? buildErrorResponse(409, 'section_limit_reached') : forward(),
   );
 
-  await press('Copy 1 item');
+  await pressButton('Copy 1 item');
 
   expect(await screen.findByText(/can't hold more sections/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox')).toBeChecked();
@@ -103,7 +100,7 @@ test('keeps the selection when the server refuses the copy', async () => {
 
 test('is disabled offline', async () => {
   const app = await openCopy();
-  await tickItem(/House rules/);
+  await selectItem(/House rules/);
 
   app.setOnline(false);
 
@@ -115,7 +112,7 @@ test.each(['source', 'target'] as const)(
   'is disabled while the %s has an unsent edit',
   async (role) => {
     const app = await openCopy();
-    await tickItem(/House rules/);
+    await selectItem(/House rules/);
     app.network.intercept(async (request, forward) =>
       request.method === 'PATCH' ? buildErrorResponse(422, 'validation_failed') : forward(),
     );

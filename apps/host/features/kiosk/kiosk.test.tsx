@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { APP_API_URL, buildErrorResponse, SERVER_URL } from '@/test-support/test-network';
 
@@ -17,7 +18,7 @@ function openKiosk() {
 
 async function submitCode(code: string) {
   fireEvent.changeText(await screen.findByLabelText('Pair code'), code);
-  await userEvent.press(screen.getByRole('button', { name: 'Pair TV' }));
+  await pressButton('Pair TV');
 }
 
 describe('pairing', () => {
@@ -69,7 +70,7 @@ describe('pairing', () => {
     await openKiosk();
     await submitCode('000000');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Clear code' }));
+    await pressButton('Clear code');
 
     expect(screen.getByLabelText('Pair code')).toHaveDisplayValue('');
     expect(screen.queryByText('Code not found')).toBeNull();
@@ -112,7 +113,7 @@ describe('a paired kiosk', () => {
 
   test('is unpaired after a confirmation', async () => {
     await openKiosk();
-    await userEvent.press(await screen.findByRole('button', { name: 'Unpair' }));
+    await pressButton('Unpair');
     await screen.findByText('Unpair this TV?');
 
     await userEvent.press(screen.getAllByRole('button', { name: 'Unpair' }).at(-1)!);
@@ -123,9 +124,9 @@ describe('a paired kiosk', () => {
 
   test('stays paired when the confirmation is cancelled', async () => {
     await openKiosk();
-    await userEvent.press(await screen.findByRole('button', { name: 'Unpair' }));
+    await pressButton('Unpair');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+    await pressButton('Cancel');
 
     expect((await property.getGuide()).kiosk).not.toBeNull();
   });
@@ -133,7 +134,7 @@ describe('a paired kiosk', () => {
   test('is replaced by pairing a different TV', async () => {
     const { pairCode } = await issuePairCode(SERVER_URL, 'Bedroom TV');
     await openKiosk();
-    await userEvent.press(await screen.findByRole('button', { name: 'Pair a different TV' }));
+    await pressButton('Pair a different TV');
 
     await submitCode(pairCode);
 

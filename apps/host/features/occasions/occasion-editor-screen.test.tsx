@@ -1,24 +1,31 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function getFutureInstant(dayCount: number) {
+  return new Date(Date.now() + dayCount * DAY_MS).toISOString();
+}
 
 async function openNewOccasion() {
   const host = await signUpHost();
   const property = await host.createProperty({ timeZone: 'Europe/Berlin' });
   await renderApp({ host, route: `/properties/${property.id}/occasions` });
-  await userEvent.press(await screen.findByRole('button', { name: 'Add an occasion' }));
+  await pressButton('Add an occasion');
   await screen.findByLabelText('Title');
   return property;
 }
 
 async function pickTime(field: 'Start' | 'End', wallClock: string) {
-  await userEvent.press(screen.getByRole('button', { name: new RegExp(`^${field} `) }));
+  await pressButton(new RegExp(`^${field} `));
   fireEvent.changeText(await screen.findByLabelText(`${field} (Berlin time) picker`), wallClock);
 }
 
 async function saveWithTitle(title: string) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 test('explains a start that the clock change skips', async () => {
@@ -71,12 +78,57 @@ test('moves the end with the start', async () => {
   );
 });
 
+test('keeps an end that was too early when the start is corrected', async () => {
+  const property = await openNewOccasion();
+  await pickTime('Start', '2031-05-01T18:00');
+  await pickTime('End', '2031-05-01T15:00');
+
+  await pickTime('Start', '2031-05-01T12:00');
+  await saveWithTitle('Happy birthday!');
+
+  await waitFor(async () =>
+    expect((await property.getGuide()).occasions).toMatchObject([
+      { startAt: '2031-05-01T10:00:00Z', endAt: '2031-05-01T13:00:00Z' },
+    ]),
+  );
+});
+
+test('an occasion that another phone deleted is created again with all of its text', async () => {
+  const host = await signUpHost();
+  const property = await host.createProperty();
+  const occasionId = await property.createOccasion({ message: 'Cake is in the fridge.' });
+  const app = await renderApp({ host, route: `/properties/${property.id}/occasions` });
+  await pressButton(/On the TV/);
+  await screen.findByLabelText('Title');
+  await host.api.DELETE('/v1/properties/{propertyId}/occasions/{occasionId}', {
+    params: { path: { propertyId: property.id, occasionId } },
+  });
+  await act(() => app.services.guideCache.refreshGuide(property.id));
+
+  await saveWithTitle('Happy birthday, Sam!');
+
+  await waitFor(async () =>
+    expect((await property.getGuide()).occasions).toMatchObject([
+      { title: 'Happy birthday, Sam!', message: 'Cake is in the fridge.' },
+    ]),
+  );
+});
+
+test('replaces an unedited template without a confirmation', async () => {
+  await openNewOccasion();
+  await pressButton('Birthday wishes');
+
+  await pressButton('Honeymoon');
+
+  expect(screen.getByLabelText('Title')).not.toHaveDisplayValue(/birthday/i);
+});
+
 test('names the occasion that wins an overlap', async () => {
   const host = await signUpHost();
   const property = await host.createProperty();
-  const endAt = '2031-05-03T00:00:00Z';
-  await property.createOccasion({ title: 'Dinner', startAt: '2031-05-02T00:00:00Z', endAt });
-  const occasionId = await property.createOccasion({ startAt: '2031-05-01T00:00:00Z', endAt });
+  const endAt = getFutureInstant(3);
+  await property.createOccasion({ title: 'Dinner', startAt: getFutureInstant(2), endAt });
+  const occasionId = await property.createOccasion({ startAt: getFutureInstant(1), endAt });
 
   await renderApp({ host, route: `/properties/${property.id}/occasions/${occasionId}` });
 
@@ -88,7 +140,7 @@ test("fills in a template in the property's source language", async () => {
   const property = await host.createProperty({ sourceLang: 'nl' });
   await renderApp({ host, route: `/properties/${property.id}/occasions/new` });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Birthday wishes' }));
+  await pressButton('Birthday wishes');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gefeliciteerd, [naam]!');
 });

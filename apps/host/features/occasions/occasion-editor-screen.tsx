@@ -46,18 +46,19 @@ function OccasionEditor({ guide, title: screenTitle, occasionId }: Props): React
     guide,
     itemId: occasionId,
     selectValues: (currentGuide, itemId) => selectOccasionValues(currentGuide, itemId, openedAtMs),
+    // An occasion that another phone deleted meanwhile is created again, so the text is not lost.
     buildEdit: ({ itemId, values, changes }) =>
-      occasionId === undefined
+      guide.occasions.some(({ id }) => id === itemId)
         ? {
-            type: 'createOccasion',
-            propertyId,
-            values: resolveOccasionValues({ id: itemId, ...values }, timeZone),
-          }
-        : {
             type: 'updateOccasion',
             propertyId,
             itemId,
             values: resolveOccasionValues(changes, timeZone),
+          }
+        : {
+            type: 'createOccasion',
+            propertyId,
+            values: resolveOccasionValues({ id: itemId, ...values }, timeZone),
           },
     onSaved: () => router.back(),
   });
@@ -83,7 +84,7 @@ function OccasionEditor({ guide, title: screenTitle, occasionId }: Props): React
       {occasionId === undefined && (
         <TemplatePicker
           templates={templates}
-          hasTypedText={title !== '' || message !== ''}
+          currentText={{ title, body: message }}
           onApply={applyTemplate}
         />
       )}

@@ -46,12 +46,16 @@ export function resolveOccasionValues<Values extends OccasionUpdate>(
   };
 }
 
-/** Returns the end that keeps the occasion's length on the clock when its start moves. */
+/**
+ * Returns the end that keeps the occasion's length on the clock when its start moves. An `endAt`
+ * that is not after `startAt` stays, so that moving the start can correct the schedule.
+ */
 export function shiftEnd(
   { startAt, endAt }: Pick<OccasionValues, 'startAt' | 'endAt'>,
   newStartAt: string,
 ): string {
   const parseAsUtc = (wallClock: string): number => Date.parse(`${wallClock}Z`);
   const durationMs = parseAsUtc(endAt) - parseAsUtc(startAt);
+  if (durationMs <= 0) return endAt;
   return formatWallClock(parseAsUtc(newStartAt) + durationMs, 'UTC');
 }

@@ -1,6 +1,7 @@
 import type { PlaceCreate } from '@porchlight/api-client';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse, type Interceptor } from '@/test-support/test-network';
 
@@ -15,10 +16,6 @@ async function openSearch(savedPlaces: Partial<PlaceCreate>[] = []) {
   await screen.findByLabelText('Search for a place');
   const listPlaces = async () => (await property.getGuide()).places;
   return { ...app, property, listPlaces };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function typeQuery(query: string) {

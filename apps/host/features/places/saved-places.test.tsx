@@ -2,6 +2,7 @@ import type { PlaceCreate } from '@porchlight/api-client';
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse } from '@/test-support/test-network';
 
@@ -23,7 +24,7 @@ async function openList(...places: Partial<PlaceCreate>[]) {
   return { ...app, property, listPlaces };
 }
 
-async function press(text: string) {
+async function pressText(text: string) {
   await userEvent.press(await screen.findByText(text));
 }
 
@@ -81,7 +82,7 @@ describe('map', () => {
     await openList(TAVERN, MEADOW, BISTRO);
     selectFilter('Restaurant');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Map' }));
+    await pressButton('Map');
 
     expect(await screen.findByLabelText('Bistro')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Meadow')).toBeNull();
@@ -89,7 +90,7 @@ describe('map', () => {
 
   test('shows the place of the pressed marker', async () => {
     await openList(TAVERN, { ...MEADOW, hostNote: 'Shady at noon.' });
-    await userEvent.press(screen.getByRole('button', { name: 'Map' }));
+    await pressButton('Map');
 
     await userEvent.press(await screen.findByLabelText('Meadow'));
 
@@ -100,11 +101,11 @@ describe('map', () => {
 describe('editor', () => {
   test('an offline edit shows in the list as unsynced', async () => {
     const { setOnline } = await openList(TAVERN);
-    await press('Tavern');
+    await pressText('Tavern');
     setOnline(false);
     fireEvent.changeText(await screen.findByLabelText('Your note (optional)'), 'Book ahead.');
 
-    await press('Save');
+    await pressText('Save');
 
     expect(await screen.findByRole('button', { name: 'Book ahead.' })).toHaveTextContent(
       /Unsynced/,
@@ -113,11 +114,11 @@ describe('editor', () => {
 
   test("renaming a provider's place keeps its exact coordinates", async () => {
     const { listPlaces } = await openList({ ...CAFE, lat: 37.1019876 });
-    await press(CAFE.name);
-    await userEvent.press(await screen.findByRole('button', { name: 'Edit name and location' }));
+    await pressText(CAFE.name);
+    await pressButton('Edit name and location');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Our café');
 
-    await press('Save');
+    await pressText('Save');
 
     await waitFor(async () =>
       expect(await listPlaces()).toMatchObject([{ name: 'Our café', lat: 37.1019876 }]),
@@ -127,21 +128,21 @@ describe('editor', () => {
   test("gives the place one of the host's photos", async () => {
     const { property, listPlaces } = await openList(TAVERN);
     const photoId = await property.createPhoto({ caption: 'Terrace' });
-    await press('Tavern');
-    await userEvent.press(await screen.findByRole('button', { name: /^Your own photo/ }));
+    await pressText('Tavern');
+    await pressButton(/^Your own photo/);
     await userEvent.press(await screen.findByRole('radio', { name: 'Terrace' }));
 
-    await press('Save');
+    await pressText('Save');
 
     await waitFor(async () => expect(await listPlaces()).toMatchObject([{ photoId }]));
   });
 
   test('deletes the place after a confirmation', async () => {
     const { listPlaces } = await openList(TAVERN, MEADOW);
-    await press('Tavern');
-    await press('Delete place');
+    await pressText('Tavern');
+    await pressText('Delete place');
 
-    await press('Delete');
+    await pressText('Delete');
 
     await waitFor(async () => expect(await listPlaces()).toMatchObject([MEADOW]));
   });
@@ -152,7 +153,7 @@ describe('"Refresh details"', () => {
     const app = await openList(place);
     const getRealNow = Date.now;
     jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + dayCount * DAY_MS);
-    await press(place.name);
+    await pressText(place.name);
     await screen.findByText('Delete place');
     return app;
   }
@@ -173,7 +174,7 @@ describe('"Refresh details"', () => {
     await openEditorAfter(31, CAFE);
     fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Sit outside.');
 
-    await press('Refresh details');
+    await pressText('Refresh details');
 
     expect(await screen.findByText(/^4\.5 \(167\)/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Your note (optional)')).toHaveDisplayValue('Sit outside.');
@@ -185,7 +186,7 @@ describe('"Refresh details"', () => {
       request.method === 'POST' ? buildErrorResponse(502, 'place_provider_unavailable') : forward(),
     );
 
-    await press('Refresh details');
+    await pressText('Refresh details');
 
     expect(await screen.findByText("Couldn't load place")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();

@@ -16,16 +16,12 @@ interface Props {
 export function SectionTemplatePicker({ editor, templates, isWrapped }: Props): ReactElement {
   const { form } = editor;
   const [title, body] = useWatch({ control: form.control, name: ['title', 'body'] });
-  const isEmpty = title.trim() === '' && body.trim() === '';
-  const isUneditedTemplate = templates.some(
-    (template) => template.title === title && template.body === body,
-  );
 
   return (
     <TemplatePicker
       templates={templates}
       isWrapped={isWrapped}
-      hasTypedText={!isEmpty && !isUneditedTemplate}
+      currentText={{ title, body }}
       onApply={(template) => {
         setFormValues(form, { title: template.title, body: template.body });
         form.clearErrors();

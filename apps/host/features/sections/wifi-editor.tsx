@@ -10,7 +10,7 @@ import { Notice } from '@/components/notice';
 import { findTextError, type TextRules } from '@/lib/forms/text-rules';
 
 import { BodyField, PublicationFields, SectionPreviewButton } from './section-fields';
-import { useSectionEditor, type SectionEditorProps } from './use-section-editor';
+import { findSection, useSectionEditor, type SectionEditorProps } from './use-section-editor';
 import { findCredentialWarning, isSsidTooLong } from './wifi-credentials';
 import { WifiQrCard } from './wifi-qr-card';
 
@@ -39,9 +39,9 @@ export function WifiEditor({ guide, sectionId }: SectionEditorProps): ReactEleme
   const { t } = useTranslation('sections');
   const editor = useSectionEditor({ guide, sectionId });
   const { control } = editor.form;
-  const [ssid, password, showQr] = useWatch({
+  const [ssid, password, showQr, visible] = useWatch({
     control,
-    name: ['wifiSsid', 'wifiPassword', 'showQr'],
+    name: ['wifiSsid', 'wifiPassword', 'showQr', 'visible'],
   });
   const ssidRules: TextRules = {
     minLength: FIELD_LIMITS.SectionUpdate.wifiSsid.minLength,
@@ -49,6 +49,8 @@ export function WifiEditor({ guide, sectionId }: SectionEditorProps): ReactEleme
       isSsidTooLong(text) ? t('wifi.ssidTooLong', { limit: LIMITS.maxWifiSsidBytes }) : undefined,
   };
   const isValid = !findTextError(ssid, ssidRules) && !findTextError(password, PASSWORD_RULES);
+  // A property without a network hides the section, and has no name to enter.
+  const isSsidOptional = !visible && findSection(guide, sectionId)?.wifiSsid === '';
 
   return (
     <EditorScreen
@@ -60,7 +62,7 @@ export function WifiEditor({ guide, sectionId }: SectionEditorProps): ReactEleme
         {...VERBATIM_INPUT_PROPS}
         control={control}
         name="wifiSsid"
-        rules={ssidRules}
+        rules={isSsidOptional ? { ...ssidRules, minLength: 0 } : ssidRules}
         icon="wifi"
         label={t('wifi.ssid')}
         returnKeyType="next"

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { AccountScreen } from '@/features/account/account-screen';
+import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 
 jest.mock('@/features/account/account-screen', () => ({ AccountScreen: jest.fn() }));
@@ -14,7 +15,7 @@ test('Retry leaves a screen that cannot render, without a new sign-in', async ()
   await userEvent.press(await screen.findByText('Account'));
   await screen.findByText('Something went wrong');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Add your first property')).toBeOnTheScreen();
 });

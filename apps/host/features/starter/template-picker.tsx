@@ -9,21 +9,27 @@ import { listBlanks, type Template } from './template';
 
 interface Props<Choice> {
   templates: Choice[];
-  /** Whether applying a template would overwrite text. The picker then asks first. */
-  hasTypedText: boolean;
+  /** The text that a template replaces. If the host wrote it, the picker asks first. */
+  currentText: Pick<Template, 'title' | 'body'>;
   isWrapped?: boolean;
   onApply: (template: Choice) => void;
 }
 
 export function TemplatePicker<Choice extends Template>({
   templates,
-  hasTypedText,
+  currentText: { title, body },
   isWrapped,
   onApply,
 }: Props<Choice>): ReactElement {
   const { t } = useTranslation('starter');
   const [unconfirmedTemplate, setUnconfirmedTemplate] = useState<Choice | null>(null);
   const [hasInsertedBlanks, setHasInsertedBlanks] = useState(false);
+
+  const isEmpty = title.trim() === '' && body.trim() === '';
+  const isUneditedTemplate = templates.some(
+    (template) => template.title === title && template.body === body,
+  );
+  const hasTypedText = !isEmpty && !isUneditedTemplate;
 
   function applyTemplate(template: Choice): void {
     setUnconfirmedTemplate(null);

@@ -2,7 +2,7 @@ import type { HostGuide } from '@porchlight/api-client';
 
 import { getItemId, isCreate, isDelete, type Edit } from '@/lib/edit-queue/edit';
 import { createAreaLookup, type GuideArea } from '@/lib/edit-queue/sync-status';
-import { listTranslatableItems } from '@/lib/guide/translatable-item';
+import { findTranslatableItem } from '@/lib/guide/translatable-item';
 
 const NAME_FIELDS = ['title', 'name'];
 const TEXT_FIELDS = ['wifiSsid', 'wifiPassword', 'body', 'message', 'hostNote', 'caption', 'items'];
@@ -45,7 +45,7 @@ export function describeEdit(
 ): EditDescription {
   const itemId = getItemId(edit);
   const item =
-    (serverGuide && listTranslatableItems(serverGuide).find(({ id }) => id === itemId)) ??
+    (serverGuide && findTranslatableItem(serverGuide, itemId)) ??
     (queuedCreate && isCreate(queuedCreate) ? queuedCreate.values : undefined);
   const values = 'values' in edit ? edit.values : undefined;
   const isNamedByValues = itemId !== null && edit.type !== 'setTranslation';

@@ -9,9 +9,8 @@ import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { OfflineNotice } from '@/components/offline-notice';
 import { SectionHeading } from '@/components/section-heading';
-import type { TranslatableItem } from '@/lib/guide/translatable-item';
+import { findTranslatableItem, type TranslatableItem } from '@/lib/guide/translatable-item';
 
-import { findTranslatableItem } from './find-item';
 import { LanguageTab, TAB_MARGIN } from './language-tab';
 import { hasSourceText } from './text-pairs';
 import { TranslationPanel } from './translation-panel';

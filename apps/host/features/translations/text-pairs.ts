@@ -1,12 +1,11 @@
 import type { Translation } from '@porchlight/api-client';
 
 import {
+  EMPTY_TEXT,
   getSourceText,
   type GuestText,
   type TranslatableItem,
 } from '@/lib/guide/translatable-item';
-
-const EMPTY_TEXT: GuestText = { title: '', body: '', items: [] };
 
 /** One field in the source language and in a target language. Either side may be empty. */
 export interface TextPair {

@@ -7,8 +7,8 @@ import { GuideBoundary } from '@/components/guide-boundary';
 import { NotFoundState } from '@/components/not-found-state';
 import { Screen } from '@/components/screen';
 import { useRejectedEdit } from '@/lib/edit-queue/use-edit-queue';
+import { findTranslatableItem } from '@/lib/guide/translatable-item';
 
-import { findTranslatableItem } from './find-item';
 import { TranslationEditor } from './translation-editor';
 
 function TranslationLoader({ guide }: { guide: HostGuide }): ReactElement {

@@ -12,6 +12,7 @@ import { Text } from '@/components/text';
 import { PreviewButton } from '@/features/preview/preview-button';
 import { useEditor } from '@/lib/forms/use-editor';
 import {
+  findTranslatableItem,
   getSourceText,
   type GuestText,
   type TranslatableItem,
@@ -19,7 +20,6 @@ import {
 import { LANGUAGE_NAMES, useLanguage } from '@/lib/i18n';
 
 import { describeItem } from './describe-item';
-import { findTranslatableItem } from './find-item';
 import { SourceQuote } from './source-quote';
 import { getTargetText, listTextPairs, type TextPair } from './text-pairs';
 

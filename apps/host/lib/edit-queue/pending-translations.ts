@@ -6,9 +6,12 @@ import {
   type TranslationUpdate,
 } from '@porchlight/api-client';
 
-import { getSourceText, type GuestText, type TranslatableItem } from '../guide/translatable-item';
-
-const EMPTY_TEXT: GuestText = { title: '', body: '', items: [] };
+import {
+  EMPTY_TEXT,
+  getSourceText,
+  type GuestText,
+  type TranslatableItem,
+} from '../guide/translatable-item';
 
 export const PENDING_TRANSLATION: Translation = {
   ...EMPTY_TEXT,

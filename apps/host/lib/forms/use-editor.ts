@@ -16,6 +16,7 @@ import { applyPendingEdits } from '../edit-queue/apply-pending-edits';
 import { getItemId, isUpdate, type Edit, type QueuedEdit } from '../edit-queue/edit';
 import { useRejectedEdit } from '../edit-queue/use-edit-queue';
 import { showSuccessMessage } from '../flash-messages';
+import { findTranslatableItem } from '../guide/translatable-item';
 import { useServices } from '../services/services-context';
 import { areValuesEqual, pickChangedValues, setFormValues } from './form-values';
 import { showFieldErrors, type FieldNameMapper } from './server-errors';
@@ -57,6 +58,17 @@ function applyRejectedEdit(guide: HostGuide, rejectedEdit: QueuedEdit | undefine
   return rejectedEdit ? applyPendingEdits(guide, [{ ...rejectedEdit, rejection: null }]) : guide;
 }
 
+/** Returns `guide`, or after the deletion of `itemId` the last guide that had that item. */
+function useLastGuideWithItem(guide: HostGuide, itemId: string | undefined): HostGuide {
+  const [lastGuide, setLastGuide] = useState(guide);
+  const hasItem = (candidate: HostGuide): boolean =>
+    findTranslatableItem(candidate, itemId ?? null) !== undefined;
+
+  if (hasItem(lastGuide) && !hasItem(guide)) return lastGuide;
+  if (guide !== lastGuide && hasItem(guide)) setLastGuide(guide);
+  return guide;
+}
+
 /** The form state and the save path of every editor whose edits go through the queue. */
 export function useEditor<Values extends FieldValues>(
   options: EditorOptions<Values>,
@@ -71,7 +83,8 @@ export function useEditor<Values extends FieldValues>(
   );
   const itemId = options.itemId ?? newItemId;
 
-  const savedValues = selectValues(guide, itemId);
+  // A deletion on another phone must not blank the fields that the host has not changed.
+  const savedValues = selectValues(useLastGuideWithItem(guide, options.itemId), itemId);
   const [initialValues] = useState(() =>
     selectValues(applyRejectedEdit(guide, rejectedEdit), itemId),
   );

@@ -8,6 +8,8 @@ export interface GuestText {
   items: string[];
 }
 
+export const EMPTY_TEXT: GuestText = { title: '', body: '', items: [] };
+
 /** Returns an item's guest-facing text in the shape that its translations have. */
 export function getSourceText(item: TranslatableItem): GuestText {
   if ('kind' in item) {
@@ -24,4 +26,11 @@ export function getSourceText(item: TranslatableItem): GuestText {
 
 export function listTranslatableItems(guide: HostGuide): TranslatableItem[] {
   return [...guide.sections, ...guide.places, ...guide.photos, ...guide.occasions];
+}
+
+export function findTranslatableItem(
+  guide: HostGuide,
+  itemId: string | null,
+): TranslatableItem | undefined {
+  return listTranslatableItems(guide).find(({ id }) => id === itemId);
 }
