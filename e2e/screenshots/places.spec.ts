@@ -5,16 +5,12 @@ import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
 import { createNumberedPlaces, openLocalGuide, searchPlaces, setPin } from '../support/places';
-import { holdRequests, refuseRequests } from '../support/scenarios';
+import { holdRequests, refuseRequests, repeatToLength } from '../support/scenarios';
 
 const DEMO_PROPERTY = { name: 'Casa do Farol', host: { credentials: DEMO_CREDENTIALS } };
 const SUGGESTIONS_URL = '**/place-suggestions?*';
 const DETAILS_URL = '**/place-details?*';
 const PROVIDER_FAILURE = { status: 502, code: 'place_provider_unavailable' } as const;
-
-function repeatToLength(text: string, length: number) {
-  return text.repeat(Math.ceil(length / text.length)).slice(0, length);
-}
 
 test('list, filter and map', async ({ phone }) => {
   await openLocalGuide(phone, DEMO_PROPERTY);

@@ -5,6 +5,7 @@ import { DEMO_CREDENTIALS, HostDriver } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import type { Tv } from '../support/tv';
+import { repeatToLength } from '../support/scenarios';
 
 const CATEGORIES = ['restaurant', 'hidden_gem', 'park', 'attraction', 'other'] as const;
 const OCCASIONS = [
@@ -16,7 +17,7 @@ const OCCASIONS = [
 function createLongText(length: number): string {
   const sentence =
     'Bitte die Fußbodenheizung und die Geschirrspülmaschine vor der Abreise ausschalten. ';
-  return sentence.repeat(length).slice(0, length);
+  return repeatToLength(sentence, length);
 }
 
 /** Opens the page behind the button `label`, captures it and goes back. */

@@ -58,3 +58,8 @@ export async function pickDateTime(phone: Phone, label: string, wallClock: strin
   await dialog.getByRole('button', { name: 'Done' }).click();
   await expect(dialog).toBeHidden();
 }
+
+/** Repeats `text` up to exactly `length` characters, for the longest content that a field allows. */
+export function repeatToLength(text: string, length: number) {
+  return text.repeat(Math.ceil(length / text.length)).slice(0, length);
+}

@@ -12,11 +12,10 @@ interface Props {
   icon?: IconName;
   /** With a value, the chip is a radio button. Without one, it is a plain button. */
   isSelected?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, isSelected, disabled = false, onPress }: Props): ReactElement {
+export function Chip({ label, icon, isSelected, onPress }: Props): ReactElement {
   const palette = usePalette();
   const frame = isSelected
     ? { backgroundColor: colors.navy, borderColor: palette.focusBorder }
@@ -26,9 +25,8 @@ export function Chip({ label, icon, isSelected, disabled = false, onPress }: Pro
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, frame, disabled && styles.disabled]}
+      style={[styles.chip, frame]}
     >
       {icon && <Icon name={icon} size={16} tint={isSelected ? colors.gold : palette.accent} />}
       <Text variant="captionStrong" style={[styles.label, isSelected && styles.selectedLabel]}>
@@ -50,7 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   selectedLabel: { color: colors.textOnNavy },
 });

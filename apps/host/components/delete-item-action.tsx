@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Edit } from '@/lib/edit-queue/edit';
@@ -9,6 +9,7 @@ import type { UnsavedChangesGuard } from '@/lib/forms/use-unsaved-changes-guard'
 import { Card } from './card';
 import { ConfirmDialog } from './confirm-dialog';
 import { ListRow } from './list-row';
+import { useConfirmation } from './use-confirmation';
 
 interface Props {
   label: string;
@@ -29,14 +30,10 @@ export function DeleteItemAction({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const enqueueEdit = useEnqueueEdit();
-  const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
-
-  // Runs once the dialog is hidden, because iOS cannot pop a screen that presents a modal.
-  function deleteIfConfirmed(): void {
-    if (step !== 'confirmed') return;
-    guard.leave(() => router.back());
+  const confirmation = useConfirmation(() => {
+    guard.navigateUnguarded(() => router.back());
     void enqueueEdit(edit);
-  }
+  });
 
   return (
     <>
@@ -46,19 +43,16 @@ export function DeleteItemAction({
           icon="trash-outline"
           title={label}
           trailing={null}
-          onPress={() => setStep('confirming')}
+          onPress={confirmation.openDialog}
         />
       </Card>
       <ConfirmDialog
+        {...confirmation.dialogProps}
         isDestructive
-        isVisible={step === 'confirming'}
         icon="trash-outline"
         title={confirmTitle}
         message={confirmMessage}
         confirmLabel={t('actions.delete')}
-        onConfirm={() => setStep('confirmed')}
-        onCancel={() => setStep('idle')}
-        onHidden={deleteIfConfirmed}
       />
     </>
   );

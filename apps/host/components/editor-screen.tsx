@@ -12,7 +12,6 @@ import { UnsavedChangesDialog } from './unsaved-changes-dialog';
 
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   editor: Editor<Values>;
-  saveLabel?: string;
   /** Replaces `editor.save`, for an editor that asks before it saves. */
   onSave?: () => void;
 }
@@ -20,7 +19,6 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
 /** The screen of a content editor. With `scrollable={false}`, place `EditorNotices` in the list. */
 export function EditorScreen<Values extends FieldValues>({
   editor,
-  saveLabel,
   onSave = editor.save,
   children,
   scrollable = true,
@@ -30,7 +28,7 @@ export function EditorScreen<Values extends FieldValues>({
   const footer = (
     <>
       <FormError control={editor.form.control} />
-      <Button label={saveLabel ?? t('actions.save')} isLoading={editor.isSaving} onPress={onSave} />
+      <Button label={t('actions.save')} isLoading={editor.isSaving} onPress={onSave} />
     </>
   );
   return (

@@ -29,7 +29,6 @@ export function PickerValue({ value, placeholder, icon, hasError }: ValueProps):
 
 interface Props extends FieldTexts, Omit<ValueProps, 'hasError'> {
   onPress: () => void;
-  disabled?: boolean;
 }
 
 /** A field whose value is chosen elsewhere: `onPress` opens the sheet or picker. */
@@ -38,17 +37,11 @@ export function PickerField({
   placeholder = '',
   icon,
   onPress,
-  disabled = false,
   ...texts
 }: Props): ReactElement {
   return (
     <FieldFrame {...texts}>
-      <Touchable
-        aria-label={`${texts.label}: ${value || placeholder}`}
-        disabled={disabled}
-        onPress={onPress}
-        style={disabled && styles.disabled}
-      >
+      <Touchable aria-label={`${texts.label}: ${value || placeholder}`} onPress={onPress}>
         <PickerValue
           value={value}
           placeholder={placeholder}
@@ -62,5 +55,4 @@ export function PickerField({
 
 const styles = StyleSheet.create({
   value: { flex: 1, marginVertical: spacing.md },
-  disabled: { opacity: 0.5 },
 });

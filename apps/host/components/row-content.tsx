@@ -12,7 +12,6 @@ export interface RowContentProps {
   /** Truncates the subtitle. By default it wraps. */
   subtitleLineCount?: number;
   icon?: IconName;
-  leading?: ReactNode;
   trailing?: ReactNode;
   isDestructive?: boolean;
 }
@@ -28,7 +27,6 @@ export function RowContent({
   subtitle,
   subtitleLineCount,
   icon,
-  leading,
   trailing,
   isDestructive = false,
   isMuted = false,
@@ -38,7 +36,6 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {icon && <IconDisc name={icon} tone={isMuted ? 'neutral' : tone} />}
-      {leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={isMuted ? 'muted' : titleColor}>
           {title}

@@ -11,14 +11,12 @@ export interface ScreenHeaderProps {
   title: string;
   /** A tab's screen: it has a large title and no back button. */
   isRoot?: boolean;
-  onBack?: () => void;
   headerRight?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
   isRoot = false,
-  onBack,
   headerRight,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -26,7 +24,7 @@ export function ScreenHeader({
     <SurfaceProvider value="navy">
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={[styles.bar, isRoot && styles.rootBar]}>
-          {!isRoot && <BackButton onPress={onBack} />}
+          {!isRoot && <BackButton />}
           <Text variant={isRoot ? 'title' : 'heading'} numberOfLines={2} style={styles.title}>
             {title}
           </Text>

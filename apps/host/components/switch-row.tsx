@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Card } from './card';
-import type { IconName } from './icon';
 import { RowContent } from './row-content';
 import { Touchable } from './touchable';
 
@@ -13,20 +12,12 @@ const THUMB_TIMING = { duration: motion.fastMs };
 
 export interface SwitchRowProps {
   label: string;
-  description?: string;
-  icon?: IconName;
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
 
 /** A card that is one switch, so its label is part of the touch target. */
-export function SwitchRow({
-  label,
-  description,
-  icon,
-  value,
-  onValueChange,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, value, onValueChange }: SwitchRowProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, THUMB_TIMING) }],
   }));
@@ -42,10 +33,9 @@ export function SwitchRow({
         role="switch"
         aria-label={label}
         aria-checked={value}
-        accessibilityHint={description}
         onPress={() => onValueChange(!value)}
       >
-        <RowContent title={label} subtitle={description} icon={icon} trailing={track} />
+        <RowContent title={label} trailing={track} />
       </Touchable>
     </Card>
   );

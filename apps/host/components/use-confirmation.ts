@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 export interface Confirmation {
-  ask: () => void;
+  openDialog: () => void;
   /** Spread these into `ConfirmDialog`. */
   dialogProps: {
     isVisible: boolean;
@@ -18,7 +18,7 @@ export interface Confirmation {
 export function useConfirmation(action: () => void): Confirmation {
   const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
   return {
-    ask: () => setStep('confirming'),
+    openDialog: () => setStep('confirming'),
     dialogProps: {
       isVisible: step === 'confirming',
       onConfirm: () => setStep('confirmed'),

@@ -20,6 +20,6 @@ export const usePreferences = create<Preferences>()(
   }),
 );
 
-export function rememberEmail(email: string): void {
+export function storeEmail(email: string): void {
   usePreferences.setState({ email: email.trim() });
 }

@@ -1,11 +1,5 @@
-export { computeDistanceMeters, formatDistance } from './content/distance';
-export {
-  isTranslationShown,
-  selectOccasionText,
-  selectPhotoCaption,
-  selectPlaceNote,
-  selectSectionText,
-} from './content/guest-text';
+export { computeDistanceMeters } from './content/distance';
+export { selectSectionText } from './content/guest-text';
 export { CATEGORY_ICONS, OCCASION_ICONS, SECTION_ICONS } from './content/icons';
 export {
   getImageKey,
@@ -14,13 +8,12 @@ export {
   selectPlaceImages,
 } from './content/images';
 export { selectActiveOccasion } from './content/occasions';
-export { formatTodayHours, localizeOpeningHours } from './content/opening-hours';
+export { localizeOpeningHours } from './content/opening-hours';
 export { formatRating } from './content/rating';
 export { hasSectionContent } from './content/sections';
-export { buildWifiQrPayload } from './content/wifi-qr-payload';
 export { createLabelGetter } from './i18n/create-label-getter';
 export { getCategoryLabel, getSectionLabel } from './i18n/labels';
-export { getLocale, LANGUAGE_NAMES } from './i18n/languages';
+export { LANGUAGE_NAMES } from './i18n/languages';
 export { LanternArtwork } from './artwork/lantern-artwork';
 export { TvCanvas } from './components/tv-canvas';
 export { TvIcon } from './components/tv-icon';

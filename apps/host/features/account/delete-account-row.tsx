@@ -9,7 +9,7 @@ import { ListRow } from '@/components/list-row';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { showSuccessMessage } from '@/lib/flash-messages';
 import { useSubmit } from '@/lib/forms/use-submit';
-import { rememberEmail } from '@/lib/preferences';
+import { storeEmail } from '@/lib/preferences';
 import { useServices } from '@/lib/services/services-context';
 
 export function DeleteAccountRow(): ReactElement {
@@ -21,7 +21,7 @@ export function DeleteAccountRow(): ReactElement {
 
   const submit = useSubmit(form, async ({ password }) => {
     await session.deleteAccount(password);
-    rememberEmail('');
+    storeEmail('');
     showSuccessMessage(t('delete.done'));
   });
 

@@ -18,7 +18,7 @@ export function SignOutRow({ editCount }: { editCount: number }): ReactElement {
         icon="log-out-outline"
         title={t('signOut.action')}
         trailing={null}
-        onPress={editCount > 0 ? confirmation.ask : signOut}
+        onPress={editCount > 0 ? confirmation.openDialog : signOut}
       />
       <ConfirmDialog
         {...confirmation.dialogProps}

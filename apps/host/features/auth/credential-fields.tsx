@@ -6,7 +6,7 @@ import type { TextInput } from 'react-native';
 
 import { FormTextField } from '@/components/form-fields';
 
-/** Catches slips before a request is made. The server decides what a valid address is. */
+/** Rejects a malformed address before a request is made. The server decides what a valid address is. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 interface FieldProps<Values extends FieldValues> {

@@ -11,7 +11,7 @@ import { showErrorMessage, showSuccessMessage } from '@/lib/flash-messages';
 import { getErrorMessage } from '@/lib/forms/error-messages';
 import { useSubmit } from '@/lib/forms/use-submit';
 import { useLanguage } from '@/lib/i18n';
-import { rememberEmail } from '@/lib/preferences';
+import { storeEmail } from '@/lib/preferences';
 import { useServices } from '@/lib/services/services-context';
 
 import { AuthScaffold } from './auth-scaffold';
@@ -62,7 +62,7 @@ function CodeStep({ email, onResend, onBack }: CodeStepProps): ReactElement {
 
   const submit = useSubmit(form, async ({ code, password }) => {
     await session.confirmPasswordReset({ email, code: extractDigits(code), password });
-    rememberEmail(email);
+    storeEmail(email);
     showSuccessMessage(t('reset.done'));
   });
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-fields';
 import { Notice } from '@/components/notice';
 import { useSubmit } from '@/lib/forms/use-submit';
-import { rememberEmail, usePreferences } from '@/lib/preferences';
+import { storeEmail, usePreferences } from '@/lib/preferences';
 import { useServices } from '@/lib/services/services-context';
 import { useSession } from '@/lib/session/use-session';
 
@@ -22,13 +22,13 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { session } = useServices();
   const isSessionExpired = useSession().status === 'expired';
-  const rememberedEmail = usePreferences((preferences) => preferences.email);
+  const storedEmail = usePreferences((preferences) => preferences.email);
   const passwordRef = useRef<TextInput>(null);
-  const form = useForm({ values: { email: rememberedEmail, password: '' } });
+  const form = useForm({ values: { email: storedEmail, password: '' } });
 
   const submit = useSubmit(form, async (credentials) => {
     await session.signIn(credentials);
-    rememberEmail(credentials.email);
+    storeEmail(credentials.email);
   });
 
   function openPasswordReset(): void {

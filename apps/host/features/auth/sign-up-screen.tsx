@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { useSubmit } from '@/lib/forms/use-submit';
-import { rememberEmail } from '@/lib/preferences';
+import { storeEmail } from '@/lib/preferences';
 import { useServices } from '@/lib/services/services-context';
 
 import { AuthScaffold } from './auth-scaffold';
@@ -20,7 +20,7 @@ export function SignUpScreen(): ReactElement {
 
   const submit = useSubmit(form, async (credentials) => {
     await session.signUp(credentials);
-    rememberEmail(credentials.email);
+    storeEmail(credentials.email);
   });
 
   return (

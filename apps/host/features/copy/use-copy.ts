@@ -35,7 +35,7 @@ export function useCopy(targetId: string, request: Omit<CopyRequest, 'replaceExi
     mutate(replaceExisting, {
       onSuccess: () => router.dismissTo(`/properties/${targetId}`),
       onError: (failure) => {
-        if (needsConfirmation(failure)) replacement.ask();
+        if (needsConfirmation(failure)) replacement.openDialog();
       },
     });
   }

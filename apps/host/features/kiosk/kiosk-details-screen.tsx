@@ -53,7 +53,7 @@ export function KioskDetailsScreen({ property, kiosk, onRefresh }: Props): React
     onSuccess: () => showSuccessMessage(t('unpair.success')),
   });
 
-  function askToUnpair(): void {
+  function openUnpairDialog(): void {
     unpairing.reset();
     setIsConfirming(true);
   }
@@ -98,7 +98,7 @@ export function KioskDetailsScreen({ property, kiosk, onRefresh }: Props): React
           title={t('unpair.action')}
           trailing={null}
           disabled={!isOnline}
-          onPress={askToUnpair}
+          onPress={openUnpairDialog}
         />
       </Card>
       {badge.state === 'offline' && <TvAddressCard />}

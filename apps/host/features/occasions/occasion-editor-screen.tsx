@@ -1,19 +1,16 @@
 import { FIELD_LIMITS, type HostGuide, type OccasionType } from '@porchlight/api-client';
 import { OCCASION_ICONS } from '@porchlight/guide-view';
-import { spacing } from '@porchlight/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/chip';
 import { DeleteItemAction } from '@/components/delete-item-action';
 import { EditorScreen } from '@/components/editor-screen';
-import { FieldFrame } from '@/components/field-frame';
 import { FormTextField } from '@/components/form-fields';
 import { GuideBoundary } from '@/components/guide-boundary';
 import { ItemBoundary } from '@/components/item-boundary';
+import { RadioChipField } from '@/components/radio-chip-field';
 import { PhotoField } from '@/features/photos/photo-field';
 import { PreviewButton } from '@/features/preview/preview-button';
 import { TemplatePicker } from '@/features/starter/template-picker';
@@ -88,19 +85,16 @@ function OccasionEditor({ guide, title: screenTitle, occasionId }: Props): React
           onApply={applyTemplate}
         />
       )}
-      <FieldFrame label={t('editor.type')}>
-        <View role="radiogroup" aria-label={t('editor.type')} style={styles.types}>
-          {OCCASION_TYPES.map((option) => (
-            <Chip
-              key={option}
-              icon={OCCASION_ICONS[option]}
-              label={t(`types.${option}`)}
-              isSelected={option === type}
-              onPress={() => form.setValue('type', option)}
-            />
-          ))}
-        </View>
-      </FieldFrame>
+      <RadioChipField
+        label={t('editor.type')}
+        value={type}
+        options={OCCASION_TYPES.map((value) => ({
+          value,
+          label: t(`types.${value}`),
+          icon: OCCASION_ICONS[value],
+        }))}
+        onChange={(value) => form.setValue('type', value)}
+      />
       <FormTextField
         control={form.control}
         name="title"
@@ -159,7 +153,3 @@ export function OccasionEditorScreen(): ReactElement {
     </GuideBoundary>
   );
 }
-
-const styles = StyleSheet.create({
-  types: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

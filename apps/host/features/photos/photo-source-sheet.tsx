@@ -64,7 +64,7 @@ export function PhotoSourceSheet({
     }
   }
 
-  function leaveForSettings(): void {
+  function closeAndOpenSettings(): void {
     setIsDenied(false);
     void openSettings();
   }
@@ -95,7 +95,7 @@ export function PhotoSourceSheet({
         title={t(`permissions.${source}.title`)}
         message={t(`permissions.${source}.message`)}
         confirmLabel={t('common:actions.openSettings')}
-        onConfirm={leaveForSettings}
+        onConfirm={closeAndOpenSettings}
         onCancel={() => setIsDenied(false)}
       />
     </>

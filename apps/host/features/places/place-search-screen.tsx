@@ -10,8 +10,8 @@ import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { GuideBoundary } from '@/components/guide-boundary';
 import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
 import { TypeAheadResults } from '@/components/type-ahead-results';
-import { SearchField } from '@/features/properties/search-field';
 
 import { Attribution } from './attribution';
 import { usePlaceSearch } from './place-queries';

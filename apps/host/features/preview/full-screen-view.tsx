@@ -9,7 +9,7 @@ import { IconButton } from '@/components/icon-button';
 
 import { BEZEL_COLOR, TV_ASPECT_RATIO } from './tv-frame';
 
-const CLOSE_BUTTON_ROOM = sizes.touchTarget + spacing.sm;
+const CLOSE_BUTTON_WIDTH = sizes.touchTarget + spacing.sm;
 
 interface Props {
   onClose: () => void;
@@ -24,7 +24,7 @@ export function FullScreenView({ onClose, children }: Props): ReactElement {
   const longSide = Math.max(frame.width, frame.height);
   const shortSide = Math.min(frame.width, frame.height);
   const stageWidth = longSide - 2 * Math.max(insets.top, insets.bottom);
-  const guideWidth = Math.min(shortSide * TV_ASPECT_RATIO, stageWidth - CLOSE_BUTTON_ROOM);
+  const guideWidth = Math.min(shortSide * TV_ASPECT_RATIO, stageWidth - CLOSE_BUTTON_WIDTH);
 
   return (
     <Modal

@@ -7,11 +7,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { ListRow } from '@/components/list-row';
+import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { TypeAheadResults } from '@/components/type-ahead-results';
 
-import { SearchField } from './search-field';
 import { useCitySearch } from './use-city-search';
 
 interface CityResultsProps {

@@ -39,9 +39,9 @@ export function DeletePropertyAction({ property, onDeleted }: Props): ReactEleme
   });
   const confirmation = useConfirmation(deletion.mutate);
 
-  function askToDelete(): void {
+  function openDeleteDialog(): void {
     setTypedName('');
-    confirmation.ask();
+    confirmation.openDialog();
   }
 
   return (
@@ -56,7 +56,7 @@ export function DeletePropertyAction({ property, onDeleted }: Props): ReactEleme
             deletion.isPending && <ActivityIndicator aria-hidden color={tones.error.text} />
           }
           disabled={!isOnline || deletion.isPending}
-          onPress={askToDelete}
+          onPress={openDeleteDialog}
         />
       </Card>
       <ConfirmDialog

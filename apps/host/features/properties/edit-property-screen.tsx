@@ -52,7 +52,8 @@ function PropertyEditor({ guide, onDeleted }: PropertyEditorProps): ReactElement
   const languageConfirmation = useConfirmation(editor.save);
 
   async function saveOrConfirmLanguage(): Promise<void> {
-    if (sourceLang !== property.sourceLang && (await form.trigger())) languageConfirmation.ask();
+    if (sourceLang !== property.sourceLang && (await form.trigger()))
+      languageConfirmation.openDialog();
     else editor.save();
   }
 

@@ -71,7 +71,7 @@ export function NewPropertyScreen(): ReactElement {
       // The property exists now, so a storage failure must not keep the host in this form.
       await enqueueCoverPhoto(coverUri).catch(() => showErrorMessage(t('cover.notStored')));
     }
-    guard.leave(() => router.replace(`/properties/${propertyId}`));
+    guard.navigateUnguarded(() => router.replace(`/properties/${propertyId}`));
   }
 
   const submit = useSubmit(form, createProperty, mapCoordinateFieldName);

@@ -10,13 +10,13 @@ import { ErrorState } from '@/components/error-state';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
 import { SkeletonGroup } from '@/components/skeleton';
 import { useListProps } from '@/components/use-list-props';
 import { useNow } from '@/lib/format';
 import { useProperties } from '@/lib/guide/use-properties';
 
 import { PropertyCard, PropertyCardSkeleton } from './property-card';
-import { SearchField } from './search-field';
 import { matchesSearchQuery } from './text-matching';
 
 /** A shorter list is quicker to scroll than to search. */

@@ -6,11 +6,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ChoiceRow } from '@/components/choice-row';
 import { Divider } from '@/components/divider';
 import { EmptyState } from '@/components/empty-state';
+import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { useNow } from '@/lib/format';
 import { formatUtcOffset, getTimeZoneCity, listTimeZones } from '@/lib/time-zones';
 
-import { SearchField } from './search-field';
 import { matchesSearchQuery } from './text-matching';
 
 interface TimeZoneListProps {

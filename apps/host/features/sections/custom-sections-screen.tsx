@@ -34,8 +34,8 @@ function CustomSectionList({ guide, refetch }: Props): ReactElement {
     () => guide.sections.filter(({ kind }) => kind === 'custom'),
     [guide.sections],
   );
-  const isFull = sections.length >= SECTION_LIMIT;
-  const header = isFull ? (
+  const isAtLimit = sections.length >= SECTION_LIMIT;
+  const header = isAtLimit ? (
     <Notice tone="info" message={t('list.limitReached', { limit: SECTION_LIMIT })} />
   ) : (
     <Text variant="caption" color="muted">
@@ -57,7 +57,7 @@ function CustomSectionList({ guide, refetch }: Props): ReactElement {
         <Button
           icon="add"
           label={t('list.add')}
-          disabled={isFull}
+          disabled={isAtLimit}
           onPress={() => router.push(`/properties/${propertyId}/sections/new`)}
         />
       }

@@ -19,6 +19,8 @@ export function buildRules(texts: string[]): Rule[] {
 export function setRule(texts: string[], key: string | null, text: string): string[] {
   const index = buildRules(texts).findIndex((rule) => rule.key === key);
   const newTexts =
-    index === -1 ? [...texts, text] : texts.map((other, at) => (at === index ? text : other));
+    index === -1
+      ? [...texts, text]
+      : texts.map((other, otherIndex) => (otherIndex === index ? text : other));
   return newTexts.filter((other) => other !== '');
 }

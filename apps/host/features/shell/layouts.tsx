@@ -1,7 +1,8 @@
 import { colors } from '@porchlight/theme';
-import { router, Stack, useUnstableGlobalHref } from 'expo-router';
+import { router, Stack, useLocalSearchParams, useUnstableGlobalHref } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useGuideChanges } from '@/lib/guide/use-guide-changes';
 import { useSession } from '@/lib/session/use-session';
 import { useSessionRecovery } from '@/lib/session/use-session-recovery';
 
@@ -41,4 +42,11 @@ export function HostLayout(): ReactElement {
       <Stack.Screen name="(tabs)" />
     </Stack>
   );
+}
+
+/** The stack of one property's screens, which share a single change stream. */
+export function PropertyLayout(): ReactElement {
+  const { propertyId } = useLocalSearchParams<{ propertyId: string }>();
+  useGuideChanges(propertyId);
+  return <Stack screenOptions={LIGHT_OPTIONS} />;
 }

@@ -154,7 +154,7 @@ export function useEditor<Values extends FieldValues>(
     const outcome = await submitEdit(buildDraftEdit());
     baselineRef.current = values;
     showSuccessMessage(t(`editor.${outcome}`));
-    if (onSaved && navigation.isFocused()) guard.leave(() => onSaved(itemId));
+    if (onSaved && navigation.isFocused()) guard.navigateUnguarded(() => onSaved(itemId));
   }
   const save = useSubmit(form, submitValues, getFieldName);
 

@@ -6,18 +6,16 @@ import { getErrorMessage } from './error-messages';
 
 /**
  * Returns a function that queues an edit which has no form, such as a reorder or a delete. It
- * resolves to whether the edit was stored, and shows the error if it was not.
+ * shows the error if the edit cannot be stored.
  */
-export function useEnqueueEdit(): (edit: Edit) => Promise<boolean> {
+export function useEnqueueEdit(): (edit: Edit) => Promise<void> {
   const { editQueue } = useServices();
 
   return async (edit) => {
     try {
       await editQueue.enqueueEdit(edit);
-      return true;
     } catch (error) {
       showErrorMessage(getErrorMessage(error));
-      return false;
     }
   };
 }

@@ -10,7 +10,7 @@ export interface UnsavedChangesGuard {
   /** Call it once the question is off the screen: iOS cannot pop a screen that shows a modal. */
   resumeNavigation: () => void;
   /** Runs `navigate` without asking, for leaving after a save or a delete. */
-  leave: (navigate: () => void) => void;
+  navigateUnguarded: (navigate: () => void) => void;
 }
 
 /** Holds back the header's back button, Android's back button and the iOS swipe while dirty. */
@@ -31,7 +31,7 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
   });
 
   useEffect(() => {
-    // `leave` may have pushed another screen, so new changes on this one need the guard again.
+    // `navigateUnguarded` may have pushed another screen, so new changes on this one need the guard again.
     if (isDirty) isLeavingRef.current = false;
   }, [isDirty]);
 
@@ -45,7 +45,7 @@ export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
     resumeNavigation: () => {
       if (blockedActionRef.current && !isConfirming) navigation.dispatch(blockedActionRef.current);
     },
-    leave: (navigate) => {
+    navigateUnguarded: (navigate) => {
       isLeavingRef.current = true;
       navigate();
     },

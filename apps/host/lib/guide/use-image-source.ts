@@ -1,3 +1,4 @@
+import type { GuideImageSource } from '@porchlight/guide-view';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -51,14 +52,17 @@ export function usePhotoSource(
   return isQueued ? localSource : remoteSource;
 }
 
-/** Returns the source of a photo from the place provider. */
-export function usePlacePhotoSource(
+/** Returns the source of a guide picture, which is the host's photo or the place provider's. */
+export function useGuideImageSource(
   propertyId: string,
-  photoRef: string | null,
-  size: ImageSize,
+  image: GuideImageSource | undefined,
 ): ImageSource | null {
-  return useRemoteSource(
-    propertyId,
-    photoRef && `place-photos?photoRef=${encodeURIComponent(photoRef)}&size=${size}`,
-  );
+  const photoId = image?.kind === 'photo' ? image.photoId : null;
+  const providerPath =
+    image?.kind === 'place'
+      ? `place-photos?photoRef=${encodeURIComponent(image.photoRef)}&size=${image.size}`
+      : null;
+  const hostSource = usePhotoSource(propertyId, photoId, image?.size ?? 'thumbnail');
+  const providerSource = useRemoteSource(propertyId, providerPath);
+  return hostSource ?? providerSource;
 }

@@ -15,7 +15,7 @@ export type GuestText = Pick<Translation, 'title' | 'body' | 'items'>;
  * Returns whether guests see `translation` instead of the source text. A manual text outlives a
  * source edit unless a code, time or price changed; a machine translation never does.
  */
-export function isTranslationShown(translation: Translation | undefined): boolean {
+function isTranslationShown(translation: Translation | undefined): boolean {
   switch (translation?.state) {
     case 'done':
       return !translation.isSourceChanged;

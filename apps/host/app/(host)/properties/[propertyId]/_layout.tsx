@@ -1,1 +1,1 @@
-export { PropertyLayout as default } from '@/features/properties/property-layout';
+export { PropertyLayout as default } from '@/features/shell/layouts';

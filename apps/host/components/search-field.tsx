@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/icon-button';
-import { TextField } from '@/components/text-field';
+import { IconButton } from './icon-button';
+import { TextField } from './text-field';
 
 interface Props {
   label: string;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function SearchField(props: Props): ReactElement {
-  const { t } = useTranslation('properties');
+  const { t } = useTranslation();
   return (
     <TextField
       {...props}
@@ -25,7 +25,7 @@ export function SearchField(props: Props): ReactElement {
         props.value !== '' && (
           <IconButton
             icon="close-circle"
-            label={t('clearSearch')}
+            label={t('field.clearSearch')}
             color="muted"
             onPress={() => props.onChangeText('')}
           />
