@@ -117,6 +117,16 @@ it('polls for a new version once the stream is lost', async () => {
   expect(shownVersions).toEqual([1, 2]);
 });
 
+it('does not download a version again that an event is already downloading', async () => {
+  const { sync, emitChange, downloads, heartbeats } = await startSettledSync();
+  sync.reportAppliedVersion(1);
+  await emitChange(2);
+
+  await respondWith(heartbeats[0], buildHeartbeatResponse(2));
+
+  expect(downloads).toHaveLength(1);
+});
+
 it('repeats a failed download without another event', async () => {
   const { emitChange, downloads, heartbeats } = await startSettledSync();
   await emitChange(2);

@@ -31,6 +31,7 @@ export class GuideSync {
   private appliedVersion = 0;
   private requestSequence = 0;
   private acceptedSequence = 0;
+  private activeDownloadCount = 0;
   /** Set by any failure. A restored backup can change the content and keep the version. */
   private needsRevalidation = true;
   private isStreamOpen = false;
@@ -78,6 +79,7 @@ export class GuideSync {
     const sequence = ++this.requestSequence;
     const knownSnapshot = this.snapshot;
     this.needsRevalidation = false;
+    this.activeDownloadCount += 1;
     try {
       const { data, response } = await this.options.api.GET('/v1/kiosk/guide', {
         headers: { 'If-None-Match': knownSnapshot?.etag },
@@ -96,6 +98,8 @@ export class GuideSync {
     } catch {
       this.needsRevalidation = true;
       this.scheduleHeartbeat();
+    } finally {
+      this.activeDownloadCount -= 1;
     }
   }
 
@@ -111,12 +115,10 @@ export class GuideSync {
       );
       if (this.isStopped) return;
       this.options.onClockCorrection(measureCorrection(serverTime, performance.now() - sentAt));
-      if (
-        this.needsRevalidation ||
-        contentVersion !== this.snapshot?.guide.property.contentVersion
-      ) {
-        void this.downloadGuide();
-      }
+      const hasOtherVersion = contentVersion !== this.snapshot?.guide.property.contentVersion;
+      // An open stream announces every version, so its download is the one that is active.
+      const isDownloading = this.isStreamOpen && this.activeDownloadCount > 0;
+      if (this.needsRevalidation || (hasOtherVersion && !isDownloading)) void this.downloadGuide();
     } catch {
       this.needsRevalidation = true;
     }

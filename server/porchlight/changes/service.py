@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from porchlight.changes.models import IdempotencyKeyModel
@@ -13,6 +13,10 @@ from porchlight.properties.models import PropertyModel
 from porchlight.translations.reconciliation import reconcile_translations
 
 Change = Callable[[Session, PropertyModel], None]
+
+_SELECT_LOCKED_PROPERTY = (
+    select(PropertyModel).filter_by(id=bindparam("property_id")).with_for_update(key_share=True)
+)
 
 
 class ChangeDiscardedError(Exception):
@@ -76,9 +80,7 @@ def store_idempotency_key(session: Session, property_id: UUID, idempotency_key: 
 
 
 def _lock_property(session: Session, property_id: UUID) -> PropertyModel:
-    property = session.scalar(
-        select(PropertyModel).where(PropertyModel.id == property_id).with_for_update(key_share=True)
-    )
+    property = session.scalar(_SELECT_LOCKED_PROPERTY, {"property_id": property_id})
     if property is None:
         raise NotFoundError("Property", property_id)
     return property

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.guides.schemas import HostGuide, KioskGuide
-from porchlight.kiosks.status import load_kiosk_status
+from porchlight.kiosks.models import KioskModel
+from porchlight.kiosks.status import build_kiosk_status
 from porchlight.models import GuideItemModel, UtcDateTime
 from porchlight.occasions.models import OccasionModel
 from porchlight.occasions.schemas import Occasion
@@ -18,6 +19,7 @@ from porchlight.photos.schemas import Photo, PhotoRole
 from porchlight.places.models import PlaceModel
 from porchlight.places.schemas import Place
 from porchlight.properties.models import PropertyModel
+from porchlight.properties.schemas import KioskProperty
 from porchlight.schemas import ApiSchema
 from porchlight.sections.models import SectionModel
 from porchlight.sections.schemas import Section
@@ -51,6 +53,9 @@ def _select_items(model: type[GuideItemModel], schema: type[ApiSchema]) -> Selec
     return select(*columns).where(model.__table__.c.property_id == PROPERTY_ID)
 
 
+SELECT_PROPERTY_AND_KIOSK = (
+    select(PropertyModel, KioskModel).outerjoin(KioskModel).where(PropertyModel.id == PROPERTY_ID)
+)
 HOST_ITEM_QUERIES: ItemQueries = {
     "sections": _select_items(SectionModel, Section).order_by(SectionModel.order),
     "places": _select_items(PlaceModel, Place).order_by(PlaceModel.order),
@@ -68,30 +73,25 @@ KIOSK_ITEM_QUERIES: ItemQueries = {
 
 
 def load_host_guide(session: Session, property_id: UUID) -> HostGuide:
-    property = _get_property(session, property_id)
-    kiosk = load_kiosk_status(session, property)
-    items = _load_items(session, property, HOST_ITEM_QUERIES)
-    return HostGuide.model_validate({"property": property, "kiosk": kiosk, **items})
+    row = session.execute(SELECT_PROPERTY_AND_KIOSK, {"property_id": property_id}).first()
+    if row is None:
+        raise NotFoundError("Property", property_id)
+    property, kiosk = row
+    status = build_kiosk_status(kiosk, property.content_version)
+    items = _load_items(session, property_id, HOST_ITEM_QUERIES)
+    return HostGuide.model_validate({"property": property, "kiosk": status, **items})
 
 
-def load_kiosk_guide(session: Session, property_id: UUID) -> KioskGuide:
-    property = _get_property(session, property_id)
-    items = _load_items(session, property, KIOSK_ITEM_QUERIES)
+def load_kiosk_guide(session: Session, property: KioskProperty) -> KioskGuide:
+    items = _load_items(session, property.id, KIOSK_ITEM_QUERIES)
     return KioskGuide.model_validate({"property": property, **items})
 
 
-def _get_property(session: Session, property_id: UUID) -> PropertyModel:
-    property = session.get(PropertyModel, property_id)
-    if property is None:
-        raise NotFoundError("Property", property_id)
-    return property
-
-
 def _load_items(
-    session: Session, property: PropertyModel, queries: ItemQueries
+    session: Session, property_id: UUID, queries: ItemQueries
 ) -> dict[str, list[dict[str, Any]]]:
-    translations = load_translations(session, property)
-    parameters = {"property_id": property.id, "now": get_current_time()}
+    translations = load_translations(session, property_id)
+    parameters = {"property_id": property_id, "now": get_current_time()}
     connection = session.connection()
     return {
         collection: [

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from porchlight.accounts.models import HostModel
@@ -17,13 +17,14 @@ from porchlight.properties.models import PropertyModel
 from porchlight.properties.schemas import Property, PropertyCreate, PropertySummary, PropertyUpdate
 from porchlight.sections.service import create_built_in_sections
 
+_SELECT_OWNED_PROPERTY = select(PropertyModel).filter_by(
+    id=bindparam("property_id"), owner_uid=bindparam("host_uid")
+)
+
 
 def get_owned_property(session: Session, host_uid: UUID, property_id: UUID) -> PropertyModel:
-    property = session.scalar(
-        select(PropertyModel).where(
-            PropertyModel.id == property_id, PropertyModel.owner_uid == host_uid
-        )
-    )
+    parameters = {"property_id": property_id, "host_uid": host_uid}
+    property = session.scalar(_SELECT_OWNED_PROPERTY, parameters)
     if property is None:
         raise NotFoundError("Property", property_id)
     return property

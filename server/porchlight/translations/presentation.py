@@ -7,7 +7,6 @@ from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Select, Text, bindparam, cast, func, select
 from sqlalchemy.orm import Session
 
-from porchlight.properties.models import PropertyModel
 from porchlight.translations.models import TranslationModel
 from porchlight.translations.schemas import Translation, Translations
 
@@ -45,13 +44,9 @@ _STATEMENT_BY_DIALECT = {
 }
 
 
-def load_translations(session: Session, property: PropertyModel) -> dict[UUID, Translations]:
+def load_translations(session: Session, property_id: UUID) -> dict[UUID, Translations]:
     """Return the translations of each item that has text, keyed by item id."""
     connection = session.connection()
     statement = _STATEMENT_BY_DIALECT[connection.dialect.name]
-    rows = connection.execute(statement, {"property_id": property.id}).all()
-    # Sorted by language, because the kiosk guide's ETag depends on the order.
-    return {
-        entity_id: dict(sorted(_TRANSLATIONS_ADAPTER.validate_json(translations_json).items()))
-        for entity_id, translations_json in rows
-    }
+    rows = connection.execute(statement, {"property_id": property_id}).all()
+    return {entity_id: _TRANSLATIONS_ADAPTER.validate_json(text) for entity_id, text in rows}

@@ -33,6 +33,21 @@ _SELECT_COVERED_SOURCES = (
     .group_by(TranslationModel.entity_id, TranslationModel.source_hash)
     .having(func.count() == len(Language) - 1)
 )
+_SELECT_STATES = select(
+    TranslationModel.entity_id,
+    TranslationModel.lang,
+    TranslationModel.state,
+    TranslationModel.source_lang,
+    TranslationModel.source_hash,
+    TranslationModel.source_facts,
+    TranslationModel.is_source_changed,
+    TranslationModel.has_outdated_values,
+    TranslationModel.is_inactive,
+).filter_by(property_id=bindparam("property_id"))
+_SELECT_ALL_STATES = _SELECT_STATES.where(
+    TranslationModel.entity_id.not_in(bindparam("excluded_ids", expanding=True))
+)
+_SELECT_ITEM_STATES = _SELECT_STATES.filter_by(entity_id=bindparam("entity_id"))
 _SELECT_PENDING_ENTRY = (
     select(TranslationModel.entity_id)
     .filter_by(property_id=bindparam("property_id"), state=TranslationState.PENDING)
@@ -127,22 +142,14 @@ def _plan_changes(
 def _load_rows(
     session: Session, property_id: UUID, entity_id: UUID | None, excluded_ids: set[UUID]
 ) -> dict[RowKey, StateRow]:
-    statement = select(
-        TranslationModel.entity_id,
-        TranslationModel.lang,
-        TranslationModel.state,
-        TranslationModel.source_lang,
-        TranslationModel.source_hash,
-        TranslationModel.source_facts,
-        TranslationModel.is_source_changed,
-        TranslationModel.has_outdated_values,
-        TranslationModel.is_inactive,
-    ).where(
-        TranslationModel.property_id == property_id, TranslationModel.entity_id.not_in(excluded_ids)
-    )
-    if entity_id is not None:
-        statement = statement.filter_by(entity_id=entity_id)
-    return {(row.entity_id, row.lang): row for row in session.connection().execute(statement)}
+    statement = _SELECT_ALL_STATES if entity_id is None else _SELECT_ITEM_STATES
+    parameters = {
+        "property_id": property_id,
+        "entity_id": entity_id,
+        "excluded_ids": list(excluded_ids),
+    }
+    rows = session.connection().execute(statement, parameters).all()
+    return {(row.entity_id, row.lang): row for row in rows}
 
 
 def _compare_sources(

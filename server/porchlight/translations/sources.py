@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import JSON, Text, literal, null, select, union_all
+from sqlalchemy import JSON, Text, bindparam, literal, null, select, union_all
 from sqlalchemy.orm import Session
 
 from porchlight.occasions.models import OccasionModel
@@ -34,30 +34,30 @@ _SOURCE_TEXTS = union_all(
         _NO_ITEMS,
     ),
 ).subquery()
+_SELECT_ALL_TEXTS = select(_SOURCE_TEXTS).filter_by(property_id=bindparam("property_id"))
+_SELECT_ONE_TEXT = _SELECT_ALL_TEXTS.filter_by(id=bindparam("entity_id"))
+_SELECT_PROTECTED_TERMS = (
+    select(
+        PropertyModel.source_lang,
+        PropertyModel.name,
+        SectionModel.wifi_ssid,
+        SectionModel.wifi_password,
+    )
+    .join(SectionModel, SectionModel.property_id == PropertyModel.id)
+    .where(PropertyModel.id == bindparam("property_id"), SectionModel.kind == SectionKind.WIFI)
+)
 
 
 def load_source_texts(
     session: Session, property_id: UUID, entity_id: UUID | None = None
 ) -> dict[UUID, GuideText]:
     """Return the source text of each item of the property, or only that of `entity_id`."""
-    statement = select(_SOURCE_TEXTS).where(_SOURCE_TEXTS.c.property_id == property_id)
-    if entity_id is not None:
-        statement = statement.where(_SOURCE_TEXTS.c.id == entity_id)
-    return {
-        row.id: GuideText(row.title, row.body, tuple(row.rules or ()))
-        for row in session.execute(statement)
-    }
+    statement = _SELECT_ALL_TEXTS if entity_id is None else _SELECT_ONE_TEXT
+    rows = session.execute(statement, {"property_id": property_id, "entity_id": entity_id}).all()
+    return {row.id: GuideText(row.title, row.body, tuple(row.rules or ())) for row in rows}
 
 
 def load_protection_context(session: Session, property_id: UUID) -> ProtectionContext:
-    source_lang, name, ssid, password = session.execute(
-        select(
-            PropertyModel.source_lang,
-            PropertyModel.name,
-            SectionModel.wifi_ssid,
-            SectionModel.wifi_password,
-        )
-        .join(SectionModel, SectionModel.property_id == PropertyModel.id)
-        .where(PropertyModel.id == property_id, SectionModel.kind == SectionKind.WIFI)
-    ).one()
+    result = session.execute(_SELECT_PROTECTED_TERMS, {"property_id": property_id})
+    source_lang, name, ssid, password = result.one()
     return ProtectionContext(source_lang, name, (ssid, password))

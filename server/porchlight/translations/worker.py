@@ -18,6 +18,8 @@ from porchlight.translations.queue import TranslationJob
 from porchlight.translations.translator import TransientTranslatorError, TranslatorError
 
 MAX_CONCURRENT_JOBS = 12
+# Lets the kiosk download a save before its translations compete for the CPU.
+DISPATCH_DELAY = timedelta(milliseconds=30)
 # Several sweeps fit into one lease, so a late sweep loses none.
 SWEEP_INTERVAL = timedelta(seconds=3)
 RETRY_DELAYS = (timedelta(seconds=1), timedelta(seconds=3), timedelta(seconds=9))
@@ -56,7 +58,7 @@ class TranslationWorker:
                 task_group.cancel_scope.cancel()
 
     def wake(self) -> None:
-        """Look for due rows now. Callable from any thread; does nothing outside `run`."""
+        """Look for due rows. Callable from any thread; does nothing outside `run`."""
         if loop := self._loop:
             loop.call_soon_threadsafe(self._wake_event.set)
 
@@ -73,6 +75,7 @@ class TranslationWorker:
                 self._lease_ids |= {job.lease_id}
                 task_group.start_soon(self._run_job, job)
             await self._wake_event.wait()
+            await asyncio.sleep(DISPATCH_DELAY.total_seconds())
 
     async def _claim_jobs(self) -> list[TranslationJob]:
         free_slot_count = MAX_CONCURRENT_JOBS - len(self._lease_ids)

@@ -2,9 +2,11 @@ from datetime import datetime
 
 from sqlalchemy import update
 
+from porchlight.occasions.models import OccasionModel
 from porchlight.properties.models import PropertyModel
 from tests.support.api import get_section_path, read_json
 from tests.support.content import add_item, post_occasion, post_photo, post_place
+from tests.support.full_guide import wait_for_translations
 
 GUIDE_PATH = "/v1/kiosk/guide"
 PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
@@ -83,3 +85,35 @@ def test_etag_differs_when_a_restore_reuses_the_version(context, guide, kiosk):
     response = kiosk.get(GUIDE_PATH, headers={"If-None-Match": etag})
 
     assert read_json(response)["property"]["name"] == "Restored"
+
+
+def test_etag_differs_after_a_save(host, guide, kiosk):
+    etag = kiosk.get(GUIDE_PATH).headers["ETag"]
+
+    host.patch(get_section_path(guide, "wifi"), json={"wifiPassword": "sardinha"})
+
+    assert kiosk.get(GUIDE_PATH).headers["ETag"] != etag
+
+
+def test_etag_differs_when_a_save_after_a_restore_reuses_the_version(context, host, guide, kiosk):
+    host.patch(get_section_path(guide, "wifi"), json={"wifiPassword": "before-restore"})
+    etag = kiosk.get(GUIDE_PATH).headers["ETag"]
+    with context.database.begin_write() as session:
+        restored_version = guide["property"]["contentVersion"]
+        session.execute(update(PropertyModel).values(content_version=restored_version))
+
+    host.patch(get_section_path(guide, "wifi"), json={"wifiPassword": "after-restore"})
+
+    assert kiosk.get(GUIDE_PATH).headers["ETag"] != etag
+
+
+def test_etag_differs_once_an_occasion_has_ended(context, host, property_path, kiosk):
+    add_item(post_occasion, host, property_path)
+    wait_for_translations(host, property_path)
+    etag = kiosk.get(GUIDE_PATH).headers["ETag"]
+    with context.database.begin_write() as session:
+        session.execute(update(OccasionModel).values(end_at=datetime.fromisoformat(PAST["endAt"])))
+
+    response = kiosk.get(GUIDE_PATH, headers={"If-None-Match": etag})
+
+    assert read_json(response)["occasions"] == []
