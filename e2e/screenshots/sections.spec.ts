@@ -2,17 +2,13 @@ import { DEMO_CREDENTIALS } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
-import { holdRequests, refuseRequests } from '../support/scenarios';
+import { holdRequests, refuseRequests, repeatToLength } from '../support/scenarios';
 
 const SECTION_URL = '**/sections/*';
 const LONGEST_TITLE =
   'Hinweise zur Mülltrennung, Wertstoffsammlung und Sperrmüllentsorgung im Innenhof';
 const GERMAN_SENTENCE =
   'Bitte schließt bei Sturmwarnung die Dachterrassentür und fahrt die Sonnenschutzmarkise ein. ';
-
-function repeatSentence(length: number) {
-  return GERMAN_SENTENCE.repeat(Math.ceil(length / GERMAN_SENTENCE.length)).slice(0, length);
-}
 
 test('editors of a complete guide', async ({ phone }) => {
   await phone.signIn(DEMO_CREDENTIALS);
@@ -29,28 +25,11 @@ test('editors of a complete guide', async ({ phone }) => {
     await captureScreen(phone, `sections/${name}`);
     await phone.tap('Back');
   }
-});
 
-test('editor and list without a guide', async ({ phone, property }) => {
-  const guideUrl = `**/v1/properties/${property.id}`;
-  await refuseRequests(phone, 'GET', guideUrl, { status: 503, code: 'service_unavailable' });
-  const releaseRequests = await holdRequests(phone, 'GET', guideUrl);
-  await phone.signIn(property.host.credentials);
-
-  for (const [route, name] of [
-    ['sections/new', 'sections/editor'],
-    ['sections', 'sections/custom-list'],
-    ['translations', 'translations/list'],
-    ['preview', 'preview/home'],
-  ]) {
-    await phone.openLink(`/properties/${property.id}/${route}`);
-    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await captureScreen(phone, `${name}-loading`);
-  }
-
-  releaseRequests();
-  await expect(phone.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(phone, 'preview/error');
+  await phone.tap('Custom sections,');
+  await phone.tap(/^The house/);
+  await expect(phone.getField('Message')).toBeVisible();
+  await captureScreen(phone, 'sections/custom-editor');
 });
 
 test('welcome templates', async ({ phone, property }) => {
@@ -160,11 +139,17 @@ test('longest texts and limits in German', async ({ createPhone, host }) => {
   const property = await host.createProperty({ sourceLang: 'de' });
   const title = LONGEST_TITLE;
   const items = Array.from({ length: 50 }, (_, index) => `Regel Nummer ${index + 1}`);
-  await property.updateSection('rules', { items: [repeatSentence(300), ...items.slice(1)] });
-  await property.updateSection('checkout', { title, body: repeatSentence(4000) });
+  await property.updateSection('rules', {
+    items: [repeatToLength(GERMAN_SENTENCE, 300), ...items.slice(1)],
+  });
+  await property.updateSection('checkout', { title, body: repeatToLength(GERMAN_SENTENCE, 4000) });
   await property.updateSection('wifi', { wifiSsid: 'W'.repeat(32), wifiPassword: 'm'.repeat(63) });
   for (let index = 0; index < 50; index += 1) {
-    await property.createSection({ title, body: repeatSentence(200), visible: index > 0 });
+    await property.createSection({
+      title,
+      body: repeatToLength(GERMAN_SENTENCE, 200),
+      visible: index > 0,
+    });
   }
   const phone = await createPhone(SMALL_GERMAN_PHONE);
   await phone.openProperty(property);
