@@ -38,8 +38,13 @@ def copy_content(session: Session, property: PropertyModel, request: CopyRequest
         raise InvalidFieldError(
             "sourcePropertyId", FieldErrorCode.NOT_ALLOWED, "sourcePropertyId equals propertyId"
         )
-    origin = session.get(PropertyModel, origin_id)
-    if origin is None or origin.owner_uid != property.owner_uid:
+    # The shared lock keeps the origin unchanged between the statements that read it.
+    lock_origin = (
+        select(PropertyModel.id)
+        .filter_by(id=origin_id, owner_uid=property.owner_uid)
+        .with_for_update(read=True)
+    )
+    if session.scalar(lock_origin) is None:
         raise NotFoundError("Property", origin_id)
 
     sections = _load_chosen_items(session, SectionModel, origin_id, request.section_ids)

@@ -1,7 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from uuid import uuid4
 
 import pytest
 
+from porchlight.copying import service
+from porchlight.copying.texts import TextCopier
 from porchlight.places import service as places_service
 from tests.support.api import create_property, find_section
 from tests.support.content import (
@@ -74,6 +77,23 @@ def test_copy_leaves_the_origin_unchanged(host, origin_path, post_copy):
     post_copy([section])
 
     assert host.get(origin_path).json() == origin_guide
+
+
+def test_deletion_in_the_origin_waits_for_a_running_copy(host, origin_path, post_copy, monkeypatch):
+    section = add_item(post_section, host, origin_path, title="Bikes")
+
+    def start_deletion_and_create_copier(*arguments):
+        deletion = executor.submit(host.delete, f"{origin_path}/sections/{section['id']}")
+        # This times out, unless the origin is unlocked.
+        wait([deletion], timeout=0.5)
+        return TextCopier(*arguments)
+
+    monkeypatch.setattr(service, "TextCopier", start_deletion_and_create_copier)
+
+    with ThreadPoolExecutor(1) as executor:
+        guide = post_copy([section]).json()
+
+    assert guide["sections"][-1]["title"] == "Bikes"
 
 
 def test_manual_translation_is_copied_and_the_others_are_translated(
