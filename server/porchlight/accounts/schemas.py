@@ -19,7 +19,9 @@ def _normalize_email(email: str) -> str:
     try:
         return validate_email(email.lower(), check_deliverability=False).normalized
     except EmailNotValidError:
-        raise PydanticCustomError("invalid_email", "must be an e-mail address") from None
+        raise PydanticCustomError(
+            "invalid_email", "must be name@domain, on a public domain"
+        ) from None
 
 
 Email = Annotated[
