@@ -1,7 +1,7 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
@@ -142,7 +142,7 @@ describe('a picture that fails to load offline', () => {
 });
 
 describe('ReorderableList', () => {
-  function renderList() {
+  function renderList(onRefresh?: () => Promise<void>) {
     const onReorder = jest.fn();
     renderComponent(
       <ReorderableList
@@ -150,6 +150,7 @@ describe('ReorderableList', () => {
         getKey={(item) => item}
         getLabel={(item) => item}
         onReorder={onReorder}
+        onRefresh={onRefresh}
         renderItem={({ item, handle }) => (
           <View>
             <Text>{item}</Text>
@@ -168,7 +169,17 @@ describe('ReorderableList', () => {
       nativeEvent: { actionName: 'moveUp' },
     });
 
-    expect(onReorder).toHaveBeenCalledWith(['Bins', 'Keys', 'Lights'], { from: 1, to: 0 });
+    expect(onReorder).toHaveBeenCalledWith(['Bins', 'Keys', 'Lights']);
+  });
+
+  test('a pull refreshes the list', async () => {
+    const onRefresh = jest.fn(async () => undefined);
+    renderList(onRefresh);
+
+    const { refreshControl } = screen.UNSAFE_getByType(ScrollView).props;
+    await act(async () => refreshControl.props.onRefresh());
+
+    expect(onRefresh).toHaveBeenCalledTimes(1);
   });
 
   test('the first row can only move down', () => {

@@ -1,16 +1,16 @@
 import { sizes, spacing } from '@porchlight/theme';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { RefreshControl, type FlatList } from 'react-native-gesture-handler';
 
 import { useDeviceAdapters } from '@/lib/device-adapters';
 import { playTapHaptic } from '@/lib/haptics';
 
 import { Icon } from './icon';
 import { useListProps } from './use-list-props';
-import type { RefreshHandler } from './use-refresh-control';
+import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 /** In screen heights. The default of 21 would load about 80 thumbnails at once. */
 const WINDOW_SIZE = 7;
@@ -55,16 +55,15 @@ interface ReorderableRow<Item> {
   index: number;
   /** The drag handle. Render it beside the row's own touchable, not inside it. */
   handle: ReactElement;
-  isDragging: boolean;
 }
 
 interface Props<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   /** Names the item for screen readers. */
-  getLabel: (item: Item, index: number) => string;
+  getLabel: (item: Item) => string;
   renderItem: (row: ReorderableRow<Item>) => ReactNode;
-  onReorder: (items: Item[], move: { from: number; to: number }) => void;
+  onReorder: (items: Item[]) => void;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -86,13 +85,15 @@ export function ReorderableList<Item>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const { dragActivationDistance } = useDeviceAdapters();
-  const listProps = useListProps(onRefresh);
+  const listProps = useListProps();
+  // On Android, Gesture Handler's scroll view takes the pull from any refresh control but its own.
+  const refreshControl = useRefreshControl(onRefresh, Platform.select({ android: RefreshControl }));
 
   function moveItem(from: number, to: number): void {
     if (from === to) return;
     const reordered = [...items];
     reordered.splice(to, 0, ...reordered.splice(from, 1));
-    onReorder(reordered, { from, to });
+    onReorder(reordered);
     AccessibilityInfo.announceForAccessibility(
       t('reorder.moved', { position: to + 1, total: items.length }),
     );
@@ -103,7 +104,7 @@ export function ReorderableList<Item>({
     const index = items.indexOf(item);
     const handle = (
       <DragHandle
-        label={getLabel(item, index)}
+        label={getLabel(item)}
         canMoveUp={index > 0}
         canMoveDown={index < items.length - 1}
         onDragStart={drag}
@@ -112,7 +113,7 @@ export function ReorderableList<Item>({
     );
     return (
       <View style={[styles.row, isActive && styles.draggedRow]}>
-        {renderItem({ item, index, handle, isDragging: isActive })}
+        {renderItem({ item, index, handle })}
       </View>
     );
   }
@@ -121,6 +122,7 @@ export function ReorderableList<Item>({
     <DraggableFlatList
       {...listProps}
       ref={listRef}
+      refreshControl={refreshControl}
       data={items}
       windowSize={WINDOW_SIZE}
       keyExtractor={getKey}
