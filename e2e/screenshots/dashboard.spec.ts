@@ -2,11 +2,17 @@ import { DEMO_CREDENTIALS } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
-import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
+import {
+  holdRequests,
+  LONGEST_PROPERTY_NAME,
+  markSampleKioskOnline,
+  refuseRequests,
+} from '../support/scenarios';
 
 const GUIDE_URL = '**/v1/properties/*';
 
-test('complete dashboard', async ({ phone }) => {
+test('complete dashboard', async ({ phone, server }) => {
+  await markSampleKioskOnline(server.url);
   await phone.signIn(DEMO_CREDENTIALS);
   await phone.tap('Casa do Farol');
   await expect(phone.getByText('Guest guide')).toBeVisible();

@@ -1,13 +1,19 @@
 import { DEMO_CREDENTIALS, sendControlRequest } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
+import {
+  holdRequests,
+  LONGEST_PROPERTY_NAME,
+  markSampleKioskOnline,
+  refuseRequests,
+} from '../support/scenarios';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
 
 const PROPERTIES_URL = '**/v1/properties';
 const PROPERTY_URL = '**/v1/properties/*';
 
-test('property list', async ({ phone }) => {
+test('property list', async ({ phone, server }) => {
+  await markSampleKioskOnline(server.url);
   const release = await holdRequests(phone, 'GET', PROPERTIES_URL);
   await phone.signIn(DEMO_CREDENTIALS);
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
@@ -103,6 +109,14 @@ test('property editor', async ({ phone }) => {
   await phone.tap('Edit property');
   await expect(phone.getField('Name')).toBeVisible();
   await captureScreen(phone, 'properties/edit');
+
+  await phone.getField('Coordinates').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'properties/edit-pin');
+
+  await phone.tap('Move the pin');
+  await expect(phone.getByText('Tap the map where your property is.')).toBeVisible();
+  await captureScreen(phone, 'properties/pin-sheet');
+  await phone.tap('Done');
 
   await phone.tap('Delete property');
   await phone.getField("Type the property's name to confirm").fill('Casa do');

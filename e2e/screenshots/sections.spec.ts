@@ -110,7 +110,7 @@ test('house rules from suggestions', async ({ phone, property }) => {
 test('custom sections', async ({ phone, property }) => {
   await phone.openProperty(property);
   await phone.tap('Custom sections,');
-  await expect(phone.getByText('What do guests keep asking?')).toBeVisible();
+  await expect(phone.getByText('What do guests ask?')).toBeVisible();
   await captureScreen(phone, 'sections/custom-list-empty');
 
   await phone.tap('Add a section');

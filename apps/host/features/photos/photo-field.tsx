@@ -80,7 +80,7 @@ export function PhotoField({
       />
       <PhotoSourceSheet
         isVisible={isChoosing}
-        title={label}
+        title={t('field.choose')}
         selectionLimit={selectionLimit}
         onClose={() => setIsChoosing(false)}
         onPick={(pickedPhotos) => void importPhotos(pickedPhotos)}

@@ -8,6 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { usePhotoUploadState } from '@/lib/edit-queue/use-edit-queue';
 import { useItemSyncStatus } from '@/lib/edit-queue/use-sync-status';
 
@@ -29,8 +30,9 @@ function useTileTag(photo: Photo): TileTag {
   const { t } = useTranslation(['photos', 'common']);
   const uploadState = usePhotoUploadState(photo.id);
   const syncStatus = useItemSyncStatus(photo.id);
+  const isOnline = useIsOnline();
 
-  if (uploadState === 'uploading') return { label: t('uploading'), ...tones.info };
+  if (isOnline && uploadState === 'uploading') return { label: t('uploading'), ...tones.info };
   if (syncStatus === 'rejected') {
     return { label: t('common:status.rejected'), icon: 'alert-circle', ...tones.error };
   }

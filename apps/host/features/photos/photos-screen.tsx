@@ -26,7 +26,13 @@ function GridSkeleton(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <Skeleton key={index} width="31%" height={108} radius={radii.md} />
+        <Skeleton
+          key={index}
+          width="30%"
+          height={114}
+          radius={radii.md}
+          style={styles.skeletonTile}
+        />
       ))}
     </SkeletonGroup>
   );
@@ -134,6 +140,7 @@ export function PhotosScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  skeletonTile: { flexGrow: 1 },
   header: { gap: spacing.lg },
   count: { gap: spacing.sm, paddingBottom: spacing.md },
   track: {

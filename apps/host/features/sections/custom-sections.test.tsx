@@ -78,7 +78,7 @@ test('deletes a section from its editor after a confirmation', async () => {
   await pressButton('Delete section');
   await pressButton('Delete');
 
-  expect(await screen.findByText('What do guests keep asking?')).toBeOnTheScreen();
+  expect(await screen.findByText('What do guests ask?')).toBeOnTheScreen();
   await waitFor(async () => expect(await getCustomSections()).toEqual([]));
 });
 

@@ -1,4 +1,4 @@
-import { colors } from '@porchlight/theme';
+import { colors, spacing } from '@porchlight/theme';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -28,5 +28,5 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: spacing.lg },
 });
