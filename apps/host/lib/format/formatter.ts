@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatWallClock } from '../time-zones';
+import { formatWallClock, LAST_SUPPORTED_YEAR } from '../time-zones';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -61,7 +61,9 @@ export function createFormatter({
   function createInstantFormatter(options: Intl.DateTimeFormatOptions): InstantFormatter {
     return (instant, timeZone) => {
       const date = new Date(instant);
-      if (timeZone === undefined) return new Intl.DateTimeFormat(localeTag, options).format(date);
+      if (timeZone === undefined || date.getUTCFullYear() > LAST_SUPPORTED_YEAR) {
+        return new Intl.DateTimeFormat(localeTag, { ...options, timeZone }).format(date);
+      }
       // Hermes throws for a zone that the phone's system lacks, so the bundled data converts it.
       const wallClock = new Date(`${formatWallClock(date.getTime(), timeZone)}:00Z`);
       return new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' }).format(wallClock);
