@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Editor } from '@/lib/forms/use-editor';
+import { useHasPendingField } from '@/lib/forms/use-pending-field';
 
 import { Button } from './button';
 import { EditorNotices } from './editor-notices';
@@ -25,10 +26,16 @@ export function EditorScreen<Values extends FieldValues>({
   ...screenProps
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
+  const hasPendingField = useHasPendingField();
   const footer = (
     <>
       <FormError control={editor.form.control} />
-      <Button label={t('actions.save')} isLoading={editor.isSaving} onPress={onSave} />
+      <Button
+        label={t('actions.save')}
+        isLoading={editor.isSaving}
+        disabled={hasPendingField}
+        onPress={onSave}
+      />
     </>
   );
   return (

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import { usePendingField } from '@/lib/forms/use-pending-field';
+
 import { PhotoSlot } from './photo-slot';
 import { PhotoSourceSheet } from './photo-source-sheet';
 import { usePhotoImport } from './use-photo-import';
@@ -15,6 +17,7 @@ interface Props {
 export function DraftPhotoField({ label, uri, onChange }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const { preparingCount, errorMessages, importPhotos } = usePhotoImport(1, onChange);
+  const importIntoField = usePendingField(importPhotos);
 
   return (
     <>
@@ -31,7 +34,7 @@ export function DraftPhotoField({ label, uri, onChange }: Props): ReactElement {
         title={label}
         selectionLimit={1}
         onClose={() => setIsChoosing(false)}
-        onPick={(photos) => void importPhotos(photos)}
+        onPick={importIntoField}
       />
     </>
   );

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { usePendingField } from '@/lib/forms/use-pending-field';
 import { usePhotoSource } from '@/lib/guide/use-image-source';
 
 import { PhotoGrid } from './photo-grid';
@@ -42,6 +43,7 @@ export function PhotoField({
     selectionLimit,
     async (jpegUri) => onChange(await enqueuePhoto(jpegUri)),
   );
+  const importIntoField = usePendingField(importPhotos);
 
   function choosePhoto(photoId: string): void {
     dismissErrors();
@@ -83,7 +85,7 @@ export function PhotoField({
         title={t('field.choose')}
         selectionLimit={selectionLimit}
         onClose={() => setIsChoosing(false)}
-        onPick={(pickedPhotos) => void importPhotos(pickedPhotos)}
+        onPick={importIntoField}
       >
         {photos.length > 0 && (
           <PhotoGrid

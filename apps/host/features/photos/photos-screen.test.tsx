@@ -5,6 +5,7 @@ import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 
 import { getSamplePicturePath } from '../../../../dev/api-driver';
+import { downscalePhoto } from './downscale-photo';
 
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
@@ -14,7 +15,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('./downscale-photo', () => ({
   ...jest.requireActual('./downscale-photo'),
-  downscalePhoto: async ({ uri }) => uri,
+  downscalePhoto: jest.fn(async ({ uri }) => uri),
 }));
 
 const picker = jest.mocked(ImagePicker);
@@ -103,4 +104,17 @@ test('deletes a photo after a confirmation', async () => {
   await pressButton(/^Delete$/);
 
   await waitFor(async () => expect((await property.getGuide()).photos).toEqual([]));
+});
+
+test('an editor cannot be saved while its picked photo is being downscaled', async () => {
+  picker.launchCameraAsync.mockResolvedValue({ assets: [{ uri: getSamplePicturePath('cove') }] });
+  jest.mocked(downscalePhoto).mockReturnValueOnce(new Promise(() => {}));
+  const host = await signUpHost();
+  const property = await host.createProperty();
+  await renderApp({ host, route: `/properties/${property.id}/occasions/new` });
+
+  await pressButton(/Choose a photo$/);
+  await pressButton('Take a photo');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled());
 });

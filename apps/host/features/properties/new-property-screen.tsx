@@ -15,6 +15,7 @@ import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { showErrorMessage } from '@/lib/flash-messages';
 import { useDraftRecovery } from '@/lib/forms/use-draft-recovery';
 import { useSubmit } from '@/lib/forms/use-submit';
+import { useHasPendingField } from '@/lib/forms/use-pending-field';
 import { useUnsavedChangesGuard } from '@/lib/forms/use-unsaved-changes-guard';
 import { useLanguage } from '@/lib/i18n';
 import { useServices } from '@/lib/services/services-context';
@@ -36,6 +37,7 @@ export function NewPropertyScreen(): ReactElement {
   const { t } = useTranslation(['properties', 'common']);
   const { editQueue, properties } = useServices();
   const isOnline = useIsOnline();
+  const hasPendingField = useHasPendingField();
   const [propertyId] = useState(randomUUID);
   const [coverUri, setCoverUri] = useState<string | null>(null);
   const form = useForm<PropertyFormValues>({
@@ -85,7 +87,7 @@ export function NewPropertyScreen(): ReactElement {
           <Button
             label={t('common:actions.save')}
             isLoading={form.formState.isSubmitting}
-            disabled={!isOnline}
+            disabled={!isOnline || hasPendingField}
             onPress={submit}
           />
         </>
