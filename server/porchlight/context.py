@@ -1,11 +1,12 @@
 from dataclasses import dataclass, field
 from datetime import UTC
 from typing import TYPE_CHECKING
+from uuid import UUID
 
-from anyio import CapacityLimiter
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from porchlight.accounts.mailer import Mailer
+from porchlight.batching import Batcher
 from porchlight.changes.notifier import KioskNotifier
 from porchlight.database import Database
 from porchlight.places.provider import PlaceProvider
@@ -13,9 +14,9 @@ from porchlight.settings import Settings
 from porchlight.translations.translator import Translator
 
 if TYPE_CHECKING:
+    from porchlight.guides.revision import GuideRevision
+    from porchlight.kiosks.service import Heartbeat, KioskState
     from porchlight.translations.worker import TranslationWorker
-
-MAX_CONCURRENT_HEARTBEATS = 2
 
 
 @dataclass
@@ -31,9 +32,8 @@ class AppContext:
     scheduler: BackgroundScheduler = field(
         init=False, default_factory=lambda: BackgroundScheduler(timezone=UTC)
     )
-    # Assigned after construction, because the worker commits its results through this context.
+    # Assigned by `create_app`, because their modules import this one.
     translation_worker: "TranslationWorker" = field(init=False)
-    # Heartbeats wait here rather than for a worker thread or the write lock, ahead of a save.
-    heartbeat_limiter: CapacityLimiter = field(
-        init=False, default_factory=lambda: CapacityLimiter(MAX_CONCURRENT_HEARTBEATS)
-    )
+    kiosk_state_batcher: "Batcher[UUID, KioskState | None]" = field(init=False)
+    heartbeat_batcher: "Batcher[Heartbeat, KioskState | None]" = field(init=False)
+    guide_revision_batcher: "Batcher[UUID, GuideRevision | None]" = field(init=False)

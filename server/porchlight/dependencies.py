@@ -97,9 +97,8 @@ def get_current_property(
         return get_owned_property(session, host.uid, property_id)
 
 
-def get_current_kiosk(context: Context, kiosk_id: ClaimedKioskId) -> KioskState:
-    with context.database.begin_read() as session:
-        return get_kiosk_state(session, kiosk_id)
+async def get_current_kiosk(context: Context, kiosk_id: ClaimedKioskId) -> KioskState:
+    return await get_kiosk_state(context, kiosk_id)
 
 
 CurrentHostUid = Annotated[UUID, Depends(get_current_host_uid)]

@@ -1,6 +1,7 @@
 import sys
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager, nullcontext
+from functools import partial
 
 import httpx
 from fastapi import FastAPI
@@ -9,12 +10,15 @@ from starlette.middleware.gzip import GZipMiddleware
 from porchlight.accounts.mailer import Mailer
 from porchlight.accounts.smtp_mailer import SmtpMailer
 from porchlight.api import create_api
+from porchlight.batching import Batcher
 from porchlight.changes.notifier import KioskNotifier
 from porchlight.changes.relay import create_kiosk_notifier
 from porchlight.context import AppContext
 from porchlight.database import Database
 from porchlight.error_handlers import register_error_handlers
+from porchlight.guides.revision import load_guide_revisions
 from porchlight.kiosk_files import KioskFiles
+from porchlight.kiosks.service import load_kiosk_states, store_heartbeats
 from porchlight.logs import configure_logging
 from porchlight.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware
 from porchlight.migration import require_current_schema
@@ -26,8 +30,8 @@ from porchlight.translations.libretranslate import LibreTranslateTranslator
 from porchlight.translations.translator import Translator
 from porchlight.translations.worker import TranslationWorker
 
-# Higher levels take several times as long and save little on JSON.
-GZIP_LEVEL = 3
+# Higher levels take up to several times as long and save little on JSON.
+GZIP_LEVEL = 1
 # With this exit code, `uvicorn --workers` stops instead of restarting the worker.
 STARTUP_FAILURE_EXIT_CODE = 3
 
@@ -44,6 +48,9 @@ def create_app(
     database = Database(settings.database_url)
     context = AppContext(settings, database, translator, place_provider, mailer, kiosk_notifier)
     context.translation_worker = TranslationWorker(context)
+    context.kiosk_state_batcher = Batcher(partial(load_kiosk_states, database))
+    context.heartbeat_batcher = Batcher(partial(store_heartbeats, database))
+    context.guide_revision_batcher = Batcher(partial(load_guide_revisions, database))
 
     @asynccontextmanager
     async def run_background_work(_app: FastAPI) -> AsyncIterator[None]:

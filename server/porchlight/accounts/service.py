@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,8 @@ from porchlight.errors import (
 )
 from porchlight.properties.models import PropertyModel
 from porchlight.tokens import SessionClaims, create_session_token
+
+_SELECT_HOST = select(HostModel).filter_by(uid=bindparam("host_uid"))
 
 
 def sign_up(context: AppContext, request: schemas.SignUpRequest) -> schemas.Session:
@@ -58,7 +60,7 @@ def find_host(session: Session, email: str) -> HostModel | None:
 
 def authenticate_host(session: Session, claims: SessionClaims) -> HostModel:
     """Return the token's host, unless the token has expired or been revoked since decoding."""
-    host = session.get(HostModel, claims.host_uid)
+    host = session.scalar(_SELECT_HOST, {"host_uid": claims.host_uid})
     is_expired = claims.expires_at <= get_current_time()
     if host is None or host.session_nonce != claims.session_nonce or is_expired:
         raise InvalidTokenError

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from porchlight.changes.models import IdempotencyKeyModel
@@ -17,6 +17,10 @@ Change = Callable[[Session, PropertyModel], None]
 _SELECT_LOCKED_PROPERTY = (
     select(PropertyModel).filter_by(id=bindparam("property_id")).with_for_update(key_share=True)
 )
+_SELECT_IDEMPOTENCY_KEY = select(IdempotencyKeyModel.key).filter_by(
+    property_id=bindparam("property_id"), key=bindparam("key")
+)
+_INSERT_IDEMPOTENCY_KEY = insert(IdempotencyKeyModel)
 
 
 class ChangeDiscardedError(Exception):
@@ -71,12 +75,14 @@ def commit_change(
 def is_replay(session: Session, property_id: UUID, idempotency_key: str | None) -> bool:
     if idempotency_key is None:
         return False
-    return session.get(IdempotencyKeyModel, (property_id, idempotency_key)) is not None
+    parameters = {"property_id": property_id, "key": idempotency_key}
+    return session.connection().scalar(_SELECT_IDEMPOTENCY_KEY, parameters) is not None
 
 
 def store_idempotency_key(session: Session, property_id: UUID, idempotency_key: str | None) -> None:
     if idempotency_key is not None:
-        session.add(IdempotencyKeyModel(property_id=property_id, key=idempotency_key))
+        parameters = {"property_id": property_id, "key": idempotency_key}
+        session.connection().execute(_INSERT_IDEMPOTENCY_KEY, parameters)
 
 
 def _lock_property(session: Session, property_id: UUID) -> PropertyModel:

@@ -1,7 +1,7 @@
 """Change streams. A stream holds a database connection only while it reads the current state."""
 
 import asyncio
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
@@ -27,9 +27,8 @@ PING = ServerSentEvent(comment="ping")
 def generate_kiosk_events(
     context: AppContext, kiosk_id: UUID, property_id: UUID
 ) -> AsyncIterator[ServerSentEvent]:
-    def load_event() -> KioskChangeEvent:
-        with context.database.begin_read() as session:
-            state = get_kiosk_state(session, kiosk_id)
+    async def load_event() -> KioskChangeEvent:
+        state = await get_kiosk_state(context, kiosk_id)
         return KioskChangeEvent(content_version=state.content_version)
 
     return _generate_events(context, property_id, load_event, expires_at=None)
@@ -45,13 +44,15 @@ def generate_host_events(
             kiosk = load_kiosk_status(session, property)
         return HostChangeEvent(content_version=property.content_version, kiosk=kiosk)
 
-    return _generate_events(context, property_id, load_event, claims.expires_at)
+    return _generate_events(
+        context, property_id, lambda: run_in_threadpool(load_event), claims.expires_at
+    )
 
 
 async def _generate_events(
     context: AppContext,
     property_id: UUID,
-    load_event: Callable[[], ApiSchema],
+    load_event: Callable[[], Awaitable[ApiSchema]],
     expires_at: datetime | None,
 ) -> AsyncIterator[ServerSentEvent]:
     """Yield the current state, each different one and pings, until access is refused."""
@@ -68,7 +69,7 @@ async def _generate_events(
                 continue
             notification.clear()
             try:
-                event = await run_in_threadpool(load_event)
+                event = await load_event()
             except ApiError:
                 return
             if event != previous_event:

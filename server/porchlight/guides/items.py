@@ -1,10 +1,11 @@
 """Queries that sections, places, photos and occasions have in common."""
 
 from collections.abc import Sequence
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, union_all
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from porchlight.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError, NotFoundError
@@ -20,10 +21,14 @@ ItemT = TypeVar("ItemT", bound=GuideItemModel)
 CLIENT_ID_MODELS = (PropertyModel, SectionModel, PlaceModel, PhotoModel, OccasionModel)
 
 
+@cache
+def _select_item(model: type[GuideItemModel]) -> Select[Any]:
+    return select(model).filter_by(id=bindparam("item_id"), property_id=bindparam("property_id"))
+
+
 def get_item(session: Session, model: type[ItemT], property_id: UUID, item_id: UUID) -> ItemT:
-    item = session.scalar(
-        select(model).where(model.id == item_id, model.property_id == property_id)
-    )
+    parameters = {"item_id": item_id, "property_id": property_id}
+    item: ItemT | None = session.scalar(_select_item(model), parameters)
     if item is None:
         raise NotFoundError(model.__name__.removesuffix("Model"), item_id)
     return item

@@ -1,6 +1,5 @@
 from http import HTTPStatus
 
-from anyio import to_thread
 from fastapi import APIRouter, Response
 
 from porchlight.changes.service import commit_change
@@ -66,10 +65,6 @@ def claim_device_token(body: DeviceTokenRequest, context: Context) -> DeviceToke
 async def send_heartbeat(
     body: HeartbeatRequest, context: Context, kiosk_id: ClaimedKioskId
 ) -> HeartbeatResponse:
-    return await to_thread.run_sync(
-        service.record_heartbeat,
-        context,
-        kiosk_id,
-        body.applied_version,
-        limiter=context.heartbeat_limiter,
+    return await service.record_heartbeat(
+        context, service.Heartbeat(kiosk_id, body.applied_version)
     )
