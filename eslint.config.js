@@ -41,6 +41,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a destructuring pattern as a fixture's first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
