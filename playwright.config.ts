@@ -8,6 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: '50%',
   forbidOnly: true,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
