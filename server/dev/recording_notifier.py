@@ -10,6 +10,7 @@ class RecordingKioskNotifier:
         self.property_ids: list[UUID] = []
         self._delegate = delegate
         self.subscribe = delegate.subscribe
+        self.has_subscribers = delegate.has_subscribers
         self.run = delegate.run
 
     def notify_kiosk(self, property_id: UUID) -> None:

@@ -155,3 +155,22 @@ it('discards a guide that arrives after it was stopped', async () => {
 
   expect(shownVersions).toEqual([]);
 });
+
+it('merges a burst of events into one download after those in flight', async () => {
+  const { emitChange, downloads } = await startSettledSync();
+  for (const contentVersion of [2, 3, 4, 5, 6]) await emitChange(contentVersion);
+  expect(downloads).toHaveLength(2);
+
+  await respondWith(downloads[0], buildGuideResponse(2));
+  await respondWith(downloads[1], buildGuideResponse(3));
+
+  expect(downloads).toHaveLength(3);
+});
+
+it('sends no ETag for another version', async () => {
+  const { emitChange, downloads } = await startSettledSync();
+
+  await emitChange(2);
+
+  expect(downloads[0]!.request.headers.has('If-None-Match')).toBe(false);
+});

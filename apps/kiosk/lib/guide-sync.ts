@@ -11,6 +11,8 @@ import type { GuideSnapshot } from './storage';
 const HEARTBEAT_INTERVAL_MS = 30_000;
 /** Short enough to show a save within 5 s without the stream. */
 const POLL_INTERVAL_MS = 4000;
+/** One would let a stalled download hold up the next. More would only slow each other down. */
+const MAX_CONCURRENT_DOWNLOADS = 2;
 
 type GuideSyncOptions = {
   api: ApiClient;
@@ -32,6 +34,8 @@ export class GuideSync {
   private requestSequence = 0;
   private acceptedSequence = 0;
   private activeDownloadCount = 0;
+  /** The latest version that was announced while no download could start. */
+  private deferredVersion: number | null = null;
   /** Set by any failure. A restored backup can change the content and keep the version. */
   private needsRevalidation = true;
   private isStreamOpen = false;
@@ -49,9 +53,9 @@ export class GuideSync {
     this.closeStream = openChangeStream<KioskChange>({
       url: streamUrl,
       token: deviceToken,
-      onChange: () => {
+      onChange: ({ contentVersion }) => {
         this.isStreamOpen = true;
-        void this.downloadGuide();
+        void this.downloadGuide(contentVersion);
       },
       onDisconnect: () => {
         if (!this.isStreamOpen) return;
@@ -75,14 +79,21 @@ export class GuideSync {
     void this.sendHeartbeat();
   }
 
-  private async downloadGuide(): Promise<void> {
+  private async downloadGuide(serverVersion: number): Promise<void> {
+    if (this.activeDownloadCount >= MAX_CONCURRENT_DOWNLOADS) {
+      this.deferredVersion = serverVersion;
+      return;
+    }
+    this.deferredVersion = null;
     const sequence = ++this.requestSequence;
     const knownSnapshot = this.snapshot;
+    // With another version the ETag cannot match, and omitting it saves the server a query.
+    const hasSameVersion = knownSnapshot?.guide.property.contentVersion === serverVersion;
     this.needsRevalidation = false;
     this.activeDownloadCount += 1;
     try {
       const { data, response } = await this.options.api.GET('/v1/kiosk/guide', {
-        headers: { 'If-None-Match': knownSnapshot?.etag },
+        headers: { 'If-None-Match': hasSameVersion ? knownSnapshot.etag : undefined },
         // The browser's HTTP cache would outlive unpairing, with the Wi-Fi password in it.
         cache: 'no-store',
       });
@@ -100,6 +111,9 @@ export class GuideSync {
       this.scheduleHeartbeat();
     } finally {
       this.activeDownloadCount -= 1;
+      if (this.deferredVersion !== null && !this.isStopped) {
+        void this.downloadGuide(this.deferredVersion);
+      }
     }
   }
 
@@ -118,7 +132,9 @@ export class GuideSync {
       const hasOtherVersion = contentVersion !== this.snapshot?.guide.property.contentVersion;
       // An open stream announces every version, so its download is the one that is active.
       const isDownloading = this.isStreamOpen && this.activeDownloadCount > 0;
-      if (this.needsRevalidation || (hasOtherVersion && !isDownloading)) void this.downloadGuide();
+      if (this.needsRevalidation || (hasOtherVersion && !isDownloading)) {
+        void this.downloadGuide(contentVersion);
+      }
     } catch {
       this.needsRevalidation = true;
     }

@@ -17,6 +17,9 @@ class KioskNotifier(Protocol):
     def subscribe(self, property_id: UUID) -> AbstractContextManager[asyncio.Event]:
         """Provide an event that each notification for the property sets."""
 
+    def has_subscribers(self, property_id: UUID) -> bool:
+        """Whether the property has an open change stream in this process."""
+
     def run(self) -> AbstractAsyncContextManager[None]:
         """Deliver notifications while the context is entered."""
 
@@ -30,8 +33,11 @@ class InProcessKioskNotifier:
         self._events_by_property_id: dict[UUID, set[asyncio.Event]] = {}
 
     def notify_kiosk(self, property_id: UUID) -> None:
-        if property_id in self._events_by_property_id:
+        if self.has_subscribers(property_id):
             self._loop.call_soon_threadsafe(self._set_events, property_id)
+
+    def has_subscribers(self, property_id: UUID) -> bool:
+        return property_id in self._events_by_property_id
 
     def notify_all_kiosks(self) -> None:
         for property_id in list(self._events_by_property_id):

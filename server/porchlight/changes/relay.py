@@ -39,6 +39,7 @@ class RelayKioskNotifier:
         self._outgoing_ids: queue.SimpleQueue[UUID | None] = queue.SimpleQueue()
         self._stop_event = threading.Event()
         self.subscribe = self._local_notifier.subscribe
+        self.has_subscribers = self._local_notifier.has_subscribers
 
     def notify_kiosk(self, property_id: UUID) -> None:
         self._local_notifier.notify_kiosk(property_id)

@@ -1,6 +1,8 @@
+import time
 from collections.abc import Callable
-from dataclasses import dataclass
-from typing import Concatenate, ParamSpec
+from dataclasses import dataclass, replace
+from typing import Concatenate, ParamSpec, Self
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -12,6 +14,10 @@ from porchlight.properties.models import PropertyModel
 
 P = ParamSpec("P")
 
+# Building the save's response and the kiosk's guide at the same time slows both, because they
+# share the interpreter lock. The TV goes first: the phone already shows its own edit.
+RESPONSE_DELAY_SECONDS = 0.01
+
 
 @dataclass(frozen=True)
 class GuideEditor:
@@ -20,6 +26,11 @@ class GuideEditor:
     context: AppContext
     property: PropertyModel
     idempotency_key: str | None
+    entity_id: UUID | None = None
+
+    def limit_to_item(self, entity_id: UUID) -> Self:
+        """Return an editor whose saves check only this item's translations."""
+        return replace(self, entity_id=entity_id)
 
     def save(
         self,
@@ -33,7 +44,10 @@ class GuideEditor:
             self.property.id,
             lambda session, property: change(session, property, *args, **kwargs),
             self.idempotency_key,
+            self.entity_id,
         )
+        if self.context.kiosk_notifier.has_subscribers(self.property.id):
+            time.sleep(RESPONSE_DELAY_SECONDS)
         return self.load_guide()
 
     def load_guide(self) -> HostGuide:

@@ -32,9 +32,10 @@ async def get_kiosk_guide(
     if_none_match: Annotated[str, Header(alias="If-None-Match")] = "",
 ) -> Response:
     """The ETag covers more than the version number, which a restored backup can reuse."""
-    revision = await context.guide_revision_batcher.submit_item(kiosk_id)
-    if revision is not None and revision.etag.removeprefix("W/") in if_none_match:
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": revision.etag})
+    if if_none_match:
+        revision = await context.guide_revision_batcher.submit_item(kiosk_id)
+        if revision is not None and revision.etag.removeprefix("W/") in if_none_match:
+            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": revision.etag})
     return await run_in_threadpool(_build_kiosk_guide_response, context.database, kiosk_id)
 
 

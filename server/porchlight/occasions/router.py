@@ -21,7 +21,7 @@ def create_occasion(body: OccasionCreate, editor: Editor) -> HostGuide:
 
 @router.patch("/{occasionId}")
 def update_occasion(occasion_id: OccasionId, body: OccasionUpdate, editor: Editor) -> HostGuide:
-    return editor.save(service.update_occasion, occasion_id, body)
+    return editor.limit_to_item(occasion_id).save(service.update_occasion, occasion_id, body)
 
 
 @router.delete("/{occasionId}")

@@ -35,7 +35,7 @@ def create_photo(
 @router.patch(PHOTO_PATH)
 def update_photo(photo_id: PhotoId, body: PhotoUpdate, editor: Editor) -> HostGuide:
     """Giving a photo the role `welcome` moves the previous welcome photo to the slideshow."""
-    return editor.save(service.update_photo, photo_id, body)
+    return editor.limit_to_item(photo_id).save(service.update_photo, photo_id, body)
 
 
 @router.delete(PHOTO_PATH)

@@ -107,7 +107,7 @@ def reorder_places(body: OrderUpdate, editor: Editor) -> HostGuide:
 
 @router.patch(PLACE_PATH)
 def update_place(place_id: PlaceId, body: PlaceUpdate, editor: Editor) -> HostGuide:
-    return editor.save(service.update_place, place_id, body)
+    return editor.limit_to_item(place_id).save(service.update_place, place_id, body)
 
 
 @router.delete(PLACE_PATH)

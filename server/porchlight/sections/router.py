@@ -27,6 +27,9 @@ def reorder_sections(body: OrderUpdate, editor: Editor) -> HostGuide:
 
 @router.patch("/{sectionId}")
 def update_section(section_id: SectionId, body: SectionUpdate, editor: Editor) -> HostGuide:
+    # The Wi-Fi credentials are protected values in every item's text.
+    if body.model_fields_set.isdisjoint({"wifi_ssid", "wifi_password"}):
+        editor = editor.limit_to_item(section_id)
     return editor.save(service.update_section, section_id, body)
 
 

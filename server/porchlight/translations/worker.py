@@ -19,7 +19,7 @@ from porchlight.translations.translator import TransientTranslatorError, Transla
 
 MAX_CONCURRENT_JOBS = 12
 # Lets the kiosk download a save before its translations compete for the CPU.
-DISPATCH_DELAY = timedelta(milliseconds=30)
+DISPATCH_DELAY = timedelta(milliseconds=80)
 # Several sweeps fit into one lease, so a late sweep loses none.
 SWEEP_INTERVAL = timedelta(seconds=3)
 RETRY_DELAYS = (timedelta(seconds=1), timedelta(seconds=3), timedelta(seconds=9))

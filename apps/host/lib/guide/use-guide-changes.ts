@@ -9,6 +9,8 @@ import { useSession } from '../session/use-session';
 import { KIOSK_POLL_INTERVAL_MS } from './guide-cache';
 
 const FALLBACK_POLL_INTERVAL_MS = 5_000;
+/** A save and its six translations then cause one refetch, which starts after the TV's download. */
+const REFETCH_DELAY_MS = 200;
 
 /** Keeps the open property's guide current while the app is online and in the foreground. */
 export function useGuideChanges(propertyId: string): void {
@@ -31,16 +33,24 @@ export function useGuideChanges(propertyId: string): void {
     if (token === null || !isOnline || !isInForeground) {
       return;
     }
+    let refetchTimer: ReturnType<typeof setTimeout> | undefined;
     function handleStreamEvent(isDown: boolean): void {
       setIsStreamDown(isDown);
-      void guideCache.refreshGuide(propertyId);
+      refetchTimer ??= setTimeout(() => {
+        refetchTimer = undefined;
+        void guideCache.refreshGuide(propertyId);
+      }, REFETCH_DELAY_MS);
     }
-    return openChangeStream({
+    const closeStream = openChangeStream({
       url: `${apiUrl}/v1/properties/${encodeURIComponent(propertyId)}/changes`,
       token,
       onChange: () => handleStreamEvent(false),
       onDisconnect: () => handleStreamEvent(true),
       onUnauthorized: () => expireSession(session.store, token),
     });
+    return () => {
+      closeStream();
+      clearTimeout(refetchTimer);
+    };
   }, [apiUrl, guideCache, isInForeground, isOnline, propertyId, session, token]);
 }
