@@ -15,8 +15,14 @@ class Batcher(Generic[Item, Result]):
     per item falls as the load rises. With a thread per request, it would rise instead.
     """
 
-    def __init__(self, process_batch: Callable[[list[Item]], Sequence[Result]]) -> None:
-        """`process_batch` returns one result for each item, in the same order."""
+    def __init__(
+        self, process_batch: Callable[[list[Item]], Sequence[Result]], interval_seconds: float = 0
+    ) -> None:
+        """`process_batch` returns one result for each item, in the same order.
+
+        A pause of `interval_seconds` follows each batch, which makes the next one larger.
+        """
+        self._interval_seconds = interval_seconds
         self._process_batch = process_batch
         self._queue: list[tuple[Item, asyncio.Future[Result]]] = []
         self._task: asyncio.Task[None] | None = None
@@ -41,3 +47,4 @@ class Batcher(Generic[Item, Result]):
                 for _, future in batch:
                     if not future.done():
                         future.set_exception(error)
+            await asyncio.sleep(self._interval_seconds)

@@ -32,6 +32,8 @@ from porchlight.translations.worker import TranslationWorker
 
 # Higher levels take up to several times as long and save little on JSON.
 GZIP_LEVEL = 1
+# Fewer, larger batches of heartbeats leave the CPU and SQLite's write lock free for saves.
+HEARTBEAT_BATCH_INTERVAL_SECONDS = 0.05
 # With this exit code, `uvicorn --workers` stops instead of restarting the worker.
 STARTUP_FAILURE_EXIT_CODE = 3
 
@@ -49,7 +51,9 @@ def create_app(
     context = AppContext(settings, database, translator, place_provider, mailer, kiosk_notifier)
     context.translation_worker = TranslationWorker(context)
     context.kiosk_state_batcher = Batcher(partial(load_kiosk_states, database))
-    context.heartbeat_batcher = Batcher(partial(store_heartbeats, database))
+    context.heartbeat_batcher = Batcher(
+        partial(store_heartbeats, database), HEARTBEAT_BATCH_INTERVAL_SECONDS
+    )
     context.guide_revision_batcher = Batcher(partial(load_guide_revisions, database))
 
     @asynccontextmanager
