@@ -21,6 +21,11 @@ export function formatWallClock(instant: string | number, timeZone: string): str
   return moment.tz(instant, timeZone).format(WALL_CLOCK_FORMAT);
 }
 
+/** Reads `wallClock` as UTC, which has no clock changes, so every time exists exactly once. */
+export function parseWallClockAsUtc(wallClock: string): Date {
+  return new Date(`${wallClock}:00Z`);
+}
+
 /** Finds the instant, in ISO 8601 and UTC, at which clocks in `timeZone` show `wallClock`. */
 export function resolveWallClock(wallClock: string, timeZone: string): WallClockResolution {
   const resolved = moment.tz(wallClock, WALL_CLOCK_FORMAT, timeZone);

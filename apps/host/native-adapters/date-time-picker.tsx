@@ -10,18 +10,11 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import type { DateTimePickerProps } from '@/lib/device-adapters';
+import { formatWallClock, parseWallClockAsUtc } from '@/lib/time-zones';
 
 // The pickers run in UTC, which has no clock changes. Every wall-clock time can then be chosen,
 // whatever the phone's own time zone is.
 const PICKER_TIME_ZONE = 'UTC';
-
-function parseWallClockTime(value: string): Date {
-  return new Date(`${value}:00Z`);
-}
-
-function formatWallClockTime(date: Date): string {
-  return date.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length);
-}
 
 function IosPicker({
   isVisible,
@@ -45,12 +38,14 @@ function IosPicker({
       <NativeDateTimePicker
         mode="datetime"
         display="inline"
-        value={parseWallClockTime(shownValue)}
+        value={parseWallClockAsUtc(shownValue)}
         timeZoneName={PICKER_TIME_ZONE}
         locale={i18n.language}
         themeVariant="light"
         accentColor={colors.accentText}
-        onValueChange={(_event, date) => setSelectedValue(formatWallClockTime(date))}
+        onValueChange={(_event, date) =>
+          setSelectedValue(formatWallClock(date.getTime(), PICKER_TIME_ZONE))
+        }
         style={{ alignSelf: 'center' }}
       />
     </Sheet>
@@ -66,14 +61,15 @@ function AndroidPicker({ isVisible, value, onConfirm, onCancel }: DateTimePicker
     DateTimePickerAndroid.open({
       ...options,
       mode: 'date',
-      value: parseWallClockTime(value),
+      value: parseWallClockAsUtc(value),
       onValueChange: (_dateEvent, date) =>
         DateTimePickerAndroid.open({
           ...options,
           mode: 'time',
           value: date,
           is24Hour: uses24hourClock ?? undefined,
-          onValueChange: (_timeEvent, dateTime) => onConfirm(formatWallClockTime(dateTime)),
+          onValueChange: (_timeEvent, dateTime) =>
+            onConfirm(formatWallClock(dateTime.getTime(), PICKER_TIME_ZONE)),
         }),
     });
   });

@@ -1,6 +1,6 @@
 import type { HostGuide, OccasionType, OccasionUpdate } from '@porchlight/api-client';
 
-import { formatWallClock, resolveWallClock } from '@/lib/time-zones';
+import { formatWallClock, parseWallClockAsUtc, resolveWallClock } from '@/lib/time-zones';
 
 const HOUR_MS = 60 * 60 * 1000;
 const DEFAULT_DURATION_MS = 24 * HOUR_MS;
@@ -54,8 +54,7 @@ export function shiftEnd(
   { startAt, endAt }: Pick<OccasionValues, 'startAt' | 'endAt'>,
   newStartAt: string,
 ): string {
-  const parseAsUtc = (wallClock: string): number => Date.parse(`${wallClock}Z`);
-  const durationMs = parseAsUtc(endAt) - parseAsUtc(startAt);
+  const durationMs = parseWallClockAsUtc(endAt).getTime() - parseWallClockAsUtc(startAt).getTime();
   if (durationMs <= 0) return endAt;
-  return formatWallClock(parseAsUtc(newStartAt) + durationMs, 'UTC');
+  return formatWallClock(parseWallClockAsUtc(newStartAt).getTime() + durationMs, 'UTC');
 }

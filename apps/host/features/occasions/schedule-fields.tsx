@@ -11,6 +11,7 @@ import {
   formatUtcOffset,
   getTimeZoneCity,
   LAST_SUPPORTED_YEAR,
+  parseWallClockAsUtc,
   resolveWallClock,
 } from '@/lib/time-zones';
 
@@ -63,7 +64,7 @@ function TimeField({ form, timeZone, name }: Props & { name: TimeFieldName }): R
   const { kind, instant } = resolveWallClock(field.value, timeZone);
   const offset = formatUtcOffset(instant, timeZone);
   // Formatted as UTC, so that a nonexistent time appears as the host chose it.
-  const dateTime = formatDateTime(`${field.value}Z`, 'UTC');
+  const dateTime = formatDateTime(parseWallClockAsUtc(field.value), 'UTC');
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatWallClock, LAST_SUPPORTED_YEAR } from '../time-zones';
+import { formatWallClock, LAST_SUPPORTED_YEAR, parseWallClockAsUtc } from '../time-zones';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -65,7 +65,7 @@ export function createFormatter({
         return new Intl.DateTimeFormat(localeTag, { ...options, timeZone }).format(date);
       }
       // Hermes throws for a zone that the phone's system lacks, so the bundled data converts it.
-      const wallClock = new Date(`${formatWallClock(date.getTime(), timeZone)}:00Z`);
+      const wallClock = parseWallClockAsUtc(formatWallClock(date.getTime(), timeZone));
       return new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' }).format(wallClock);
     };
   }
