@@ -11,8 +11,8 @@ Result = TypeVar("Result")
 class Batcher(Generic[Item, Result]):
     """Passes the items of concurrent requests to one call of `process_batch` in a thread.
 
-    A lone item is processed at once. Items that arrive meanwhile form the next batch, so the cost
-    per item falls as the load rises. With a thread per request, it would rise instead.
+    An idle batcher processes an item at once. Items that arrive meanwhile form the next batch, so
+    the cost per item falls as the load rises. With a thread per request, it would rise instead.
     """
 
     def __init__(

@@ -9,7 +9,7 @@ import { useSession } from '../session/use-session';
 import { KIOSK_POLL_INTERVAL_MS } from './guide-cache';
 
 const FALLBACK_POLL_INTERVAL_MS = 5_000;
-/** A save and its six translations then cause one refetch, which starts after the TV's download. */
+/** Events within this delay share one refetch, which does not compete with the TV's download. */
 const REFETCH_DELAY_MS = 200;
 
 /** Keeps the open property's guide current while the app is online and in the foreground. */
