@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
 interface Props {
   tone: Tone;
@@ -15,8 +15,12 @@ export function Badge({ tone, icon, label }: Props): ReactElement {
   const { text, fill } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
-      <Icon name={icon} size={14} tint={text} />
-      <Text variant="captionStrong" style={[styles.label, { color: text }]}>
+      <Icon isInline name={icon} size={14} tint={text} />
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.label, { color: text }]}
+      >
         {label}
       </Text>
     </View>

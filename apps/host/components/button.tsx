@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { Icon, type IconName } from './icon';
 import { usePalette } from './surface';
-import { Text } from './text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
@@ -21,12 +21,17 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A disabled filled button turns grey instead of dimming, so that its label stays legible. */
+function isFilled(variant: Variant): boolean {
+  return variant === 'primary' || variant === 'danger';
+}
+
 function useAppearance(
   variant: Variant,
   isDisabled: boolean,
 ): { labelColor: string; frame: ViewStyle } {
   const palette = usePalette();
-  if (isDisabled && (variant === 'primary' || variant === 'danger')) {
+  if (isDisabled && isFilled(variant)) {
     return { labelColor: palette.muted, frame: { backgroundColor: palette.border } };
   }
   switch (variant) {
@@ -59,6 +64,7 @@ export function Button({
 }: Props): ReactElement {
   const { labelColor, frame } = useAppearance(variant, disabled);
   const isTextOnly = variant === 'text' || variant === 'dangerText';
+  const isDimmed = disabled && !isFilled(variant);
   const hasLargeLabel = size === 'large' && !isTextOnly;
 
   return (
@@ -67,13 +73,16 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[size], frame, disabled && styles.disabled, style]}
+      style={[styles.button, styles[size], frame, isDimmed && styles.dimmed, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={labelColor} />}
-      {icon && !isLoading && <Icon name={icon} size={hasLargeLabel ? 22 : 18} tint={labelColor} />}
+      {icon && !isLoading && (
+        <Icon isInline name={icon} size={hasLargeLabel ? 22 : 18} tint={labelColor} />
+      )}
       <Text
         variant={size === 'small' && isTextOnly ? 'captionStrong' : 'bodyStrong'}
         align="center"
+        maxFontSizeMultiplier={hasLargeLabel ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={[styles.label, hasLargeLabel && styles.largeLabel, { color: labelColor }]}
       >
         {label}
@@ -101,7 +110,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 0,
   },
-  disabled: { opacity: 0.55 },
+  dimmed: { opacity: 0.55 },
   label: { flexShrink: 1 },
   largeLabel: { fontFamily: fonts.bold, fontSize: fontSizes.lg, letterSpacing: -0.2 },
 });

@@ -28,7 +28,9 @@ export function Chip({ label, icon, isSelected, onPress }: Props): ReactElement 
       onPress={onPress}
       style={[styles.chip, frame]}
     >
-      {icon && <Icon name={icon} size={16} tint={isSelected ? colors.gold : palette.accent} />}
+      {icon && (
+        <Icon isInline name={icon} size={16} tint={isSelected ? colors.gold : palette.accent} />
+      )}
       <Text variant="captionStrong" style={[styles.label, isSelected && styles.selectedLabel]}>
         {label}
       </Text>

@@ -38,7 +38,7 @@ export function FieldFrame({
       {children}
       {error || hint || counter ? (
         <View style={styles.footer}>
-          {error ? <Icon name="alert-circle" size={16} color="error" /> : null}
+          {error ? <Icon isInline name="alert-circle" size={16} color="error" /> : null}
           <Text
             role={error ? 'alert' : undefined}
             aria-live={error ? 'polite' : undefined}

@@ -34,7 +34,7 @@ export function Notice({ tone, title, message, icon, children }: Props): ReactEl
 
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} tint={text} />
+      <Icon isInline name={icon ?? DEFAULT_ICONS[tone]} size={18} tint={text} />
       <View style={styles.body}>
         <View accessible role={isError ? 'alert' : 'status'} style={styles.texts}>
           {title !== undefined && (

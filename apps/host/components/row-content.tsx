@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { Text } from './text';
+import { useHasLargeText } from './use-scaled-width';
 
 export interface RowContentProps {
   title: string;
@@ -31,11 +32,12 @@ export function RowContent({
   isDestructive = false,
   isMuted = false,
 }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   const tone = isDestructive ? 'error' : 'accent';
   const titleColor = isDestructive ? 'error' : 'primary';
   return (
     <View style={styles.row}>
-      {icon && <IconDisc name={icon} tone={isMuted ? 'neutral' : tone} />}
+      {icon && !hasLargeText && <IconDisc name={icon} tone={isMuted ? 'neutral' : tone} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={isMuted ? 'muted' : titleColor}>
           {title}

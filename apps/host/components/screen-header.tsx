@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from './back-button';
 import { SurfaceProvider } from './surface';
-import { Text } from './text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -25,7 +25,12 @@ export function ScreenHeader({
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={[styles.bar, isRoot && styles.rootBar]}>
           {!isRoot && <BackButton />}
-          <Text variant={isRoot ? 'title' : 'heading'} numberOfLines={2} style={styles.title}>
+          <Text
+            variant={isRoot ? 'title' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           {headerRight}

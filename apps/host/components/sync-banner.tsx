@@ -8,7 +8,7 @@ import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { useEditCounts, useEditQueue } from '@/lib/edit-queue/use-edit-queue';
 
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './text';
 import { Touchable } from './touchable';
 
 const EDITS_PATH = '/edits';
@@ -25,8 +25,12 @@ function Banner({ tone, icon, message, hasEdits }: BannerProps): ReactElement {
   const { text, fill } = tones[tone];
   const content = (
     <View style={styles.content}>
-      <Icon name={icon} size={18} tint={text} />
-      <Text variant="label" style={[styles.message, { color: text }]}>
+      <Icon isInline name={icon} size={18} tint={text} />
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.message, { color: text }]}
+      >
         {message}
       </Text>
       {isLink && <Icon name="chevron-forward" size={16} tint={text} />}

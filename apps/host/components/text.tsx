@@ -23,11 +23,16 @@ const variants = StyleSheet.create({
 
 type Variant = keyof typeof variants;
 
-const HEADING_VARIANTS: readonly Variant[] = ['display', 'title', 'heading'];
-
 export const MAX_FONT_SCALE = 2;
-/** Headings start large, so a lower cap keeps a long word on one line at 320 points. */
-const MAX_HEADING_FONT_SCALE = 1.5;
+/** For text with little room: a badge, or a bar that never scrolls out of the way. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
+
+/** Each cap keeps a long word on one line at 320 points, and the heading larger than body text. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.5,
+  title: 1.5,
+  heading: 1.8,
+};
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -43,11 +48,11 @@ export function Text({
   ...textProps
 }: Props): ReactElement {
   const palette = usePalette();
-  const isHeading = HEADING_VARIANTS.includes(variant);
+  const isHeading = variant in MAX_HEADING_FONT_SCALES;
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[variants[variant], { color: palette[color], textAlign: align }, style]}
     />

@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   fill: { flex: 1 },
 });

@@ -1,18 +1,13 @@
 import { spacing } from '@porchlight/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/card';
 import { IconDisc } from '@/components/icon-disc';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { useScaledWidth } from '@/components/use-scaled-width';
 import type { SyncStatus } from '@/lib/edit-queue/use-sync-status';
 
 import { TILE_ICONS, type TileName } from './tiles';
@@ -27,8 +22,7 @@ const QUEUE_APPEARANCES = {
 } as const;
 
 function useTileStyle(): StyleProp<ViewStyle> {
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const hasTwoColumns = useScaledWidth() >= MIN_TWO_COLUMN_WIDTH;
   return [styles.tile, { flexBasis: hasTwoColumns ? '40%' : '100%' }];
 }
 

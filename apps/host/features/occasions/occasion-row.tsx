@@ -11,6 +11,7 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
+import { useHasLargeText } from '@/components/use-scaled-width';
 import { PhotoImage } from '@/features/photos/photo-image';
 import { useItemSyncStatus } from '@/lib/edit-queue/use-sync-status';
 import { useFormat } from '@/lib/format';
@@ -29,19 +30,22 @@ export function OccasionRow({ occasion, timeZone, isCurrent, isShown }: Props): 
   const { formatDateTime } = useFormat();
   const { id, propertyId, type, title, photoId, startAt, endAt } = occasion;
   const syncStatus = useItemSyncStatus(id);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card
       style={styles.card}
       onPress={() => router.push(`/properties/${propertyId}/occasions/${id}`)}
     >
-      <PhotoImage
-        propertyId={propertyId}
-        photoId={photoId}
-        size="thumbnail"
-        placeholderIcon={OCCASION_ICONS[type]}
-        style={styles.image}
-      />
+      {!hasLargeText && (
+        <PhotoImage
+          propertyId={propertyId}
+          photoId={photoId}
+          size="thumbnail"
+          placeholderIcon={OCCASION_ICONS[type]}
+          style={styles.image}
+        />
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}

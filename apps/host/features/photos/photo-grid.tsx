@@ -2,7 +2,7 @@ import { spacing } from '@porchlight/theme';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
-const COLUMN_COUNT = 3;
+import { useHasLargeText } from '@/components/use-scaled-width';
 
 interface Props<Tile> extends Omit<FlatListProps<Tile>, 'data' | 'renderItem'> {
   tiles: Tile[];
@@ -17,16 +17,20 @@ export function PhotoGrid<Tile extends { id: string }>({
   contentContainerStyle,
   ...listProps
 }: Props<Tile>): ReactElement {
+  const columnCount = useHasLargeText() ? 2 : 3;
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` } as const];
   return (
     <FlatList
+      // A FlatList cannot change its `numColumns`.
+      key={columnCount}
       {...listProps}
       data={tiles}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       initialNumToRender={6}
       windowSize={3}
       contentContainerStyle={[contentContainerStyle, styles.content]}
       columnWrapperStyle={styles.row}
-      renderItem={({ item, index }) => <View style={styles.cell}>{renderTile(item, index)}</View>}
+      renderItem={({ item, index }) => <View style={cellStyle}>{renderTile(item, index)}</View>}
     />
   );
 }
@@ -34,5 +38,5 @@ export function PhotoGrid<Tile extends { id: string }>({
 const styles = StyleSheet.create({
   content: { gap: 0 },
   row: { marginHorizontal: -spacing.xs },
-  cell: { width: `${100 / COLUMN_COUNT}%`, aspectRatio: 1, padding: spacing.xs },
+  cell: { aspectRatio: 1, padding: spacing.xs },
 });

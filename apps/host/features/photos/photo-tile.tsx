@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
-import { Text } from '@/components/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
 import { usePhotoUploadState } from '@/lib/edit-queue/use-edit-queue';
@@ -50,11 +50,16 @@ function Tag({ label, icon, text, fill }: TileTag): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: fill }]}>
       {icon ? (
-        <Icon name={icon} size={11} tint={text} />
+        <Icon isInline name={icon} size={11} tint={text} />
       ) : (
         <ActivityIndicator aria-hidden color={text} style={styles.spinner} />
       )}
-      <Text variant="captionStrong" numberOfLines={1} style={[styles.tagLabel, { color: text }]}>
+      <Text
+        variant="captionStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.tagLabel, { color: text }]}
+      >
         {label}
       </Text>
     </View>
@@ -109,9 +114,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: 3,
     paddingHorizontal: 6,
-    paddingVertical: 1,
+    paddingVertical: 3,
     borderRadius: radii.sm,
   },
-  tagLabel: { flexShrink: 1, fontSize: fontSizes.xs },
+  tagLabel: { flexShrink: 1, fontSize: fontSizes.xs, lineHeight: 14 },
   spinner: { width: 12, height: 12, transform: [{ scale: 0.6 }] },
 });

@@ -13,7 +13,7 @@ interface Props {
 export function FactRow({ icon, children }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color="accent" />
+      <Icon isInline name={icon} size={18} color="accent" />
       <View style={styles.content}>{children}</View>
     </View>
   );

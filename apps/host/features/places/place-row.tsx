@@ -10,6 +10,7 @@ import { Icon } from '@/components/icon';
 import { SyncBadge } from '@/components/sync-badge';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useHasLargeText } from '@/components/use-scaled-width';
 import type { Coordinates } from '@/lib/device-adapters';
 import { useItemSyncStatus } from '@/lib/edit-queue/use-sync-status';
 
@@ -26,6 +27,7 @@ interface Props {
 export function PlaceRow({ place, origin, handle }: Props): ReactElement {
   const { id, propertyId, name, category, hostNote, address } = place;
   const syncStatus = useItemSyncStatus(id);
+  const hasLargeText = useHasLargeText();
   const description = hostNote.trim() || address;
 
   return (
@@ -34,12 +36,14 @@ export function PlaceRow({ place, origin, handle }: Props): ReactElement {
         style={styles.button}
         onPress={() => router.push(`/properties/${propertyId}/places/${id}`)}
       >
-        <PlaceImage
-          propertyId={propertyId}
-          image={selectPlaceImages(place, 'thumbnail').at(0)}
-          placeholderIcon={CATEGORY_ICONS[category]}
-          style={styles.image}
-        />
+        {!hasLargeText && (
+          <PlaceImage
+            propertyId={propertyId}
+            image={selectPlaceImages(place, 'thumbnail').at(0)}
+            placeholderIcon={CATEGORY_ICONS[category]}
+            style={styles.image}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
@@ -65,8 +69,8 @@ export function PlaceRow({ place, origin, handle }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   image: { alignSelf: 'stretch', width: '30%', maxWidth: 96, minHeight: 96 },
-  texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
-  chevron: { paddingRight: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  chevron: { paddingHorizontal: spacing.md },
 });

@@ -34,7 +34,7 @@ export function PlaceSummary({ place, origin, ratingCount }: Props): ReactElemen
     <View style={styles.row}>
       {rating && (
         <View accessible role="img" aria-label={t('card.rating', { rating })} style={styles.star}>
-          <Icon name="star" size={13} tint={colors.gold} />
+          <Icon isInline name="star" size={13} tint={colors.gold} />
         </View>
       )}
       <Text variant="caption" color="secondary" style={styles.text}>

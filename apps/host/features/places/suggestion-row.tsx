@@ -10,6 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { IconDisc } from '@/components/icon-disc';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useHasLargeText } from '@/components/use-scaled-width';
 
 import { showDuplicateMessage } from './duplicate-message';
 import { selectPlaceReference } from './place-queries';
@@ -28,6 +29,7 @@ export function SuggestionRow({ guide, suggestion }: Props): ReactElement {
   const { providerPlaceId, name, address, category } = suggestion;
   const { addPlace, isAdding } = useQuickAdd(property.id, suggestion);
   const isInGuide = hasProviderPlace(guide, providerPlaceId);
+  const hasLargeText = useHasLargeText();
 
   function openCard(): void {
     Keyboard.dismiss();
@@ -44,10 +46,12 @@ export function SuggestionRow({ guide, suggestion }: Props): ReactElement {
         style={styles.button}
         onPress={isInGuide ? showDuplicateMessage : openCard}
       >
-        <IconDisc
-          name={isInGuide ? 'checkmark' : CATEGORY_ICONS[category]}
-          tone={isInGuide ? 'success' : 'accent'}
-        />
+        {!hasLargeText && (
+          <IconDisc
+            name={isInGuide ? 'checkmark' : CATEGORY_ICONS[category]}
+            tone={isInGuide ? 'success' : 'accent'}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}

@@ -8,6 +8,7 @@ import { FieldFrame } from '@/components/field-frame';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useHasLargeText } from '@/components/use-scaled-width';
 import { getLanguageStatus } from '@/features/translations/translation-summary';
 import { useStatusAppearance } from '@/features/translations/use-status-appearance';
 import { LANGUAGE_NAMES } from '@/lib/i18n';
@@ -22,10 +23,11 @@ interface OptionProps {
 function LanguageOption({ guide, lang, isSelected, onPress }: OptionProps): ReactElement {
   const status = useMemo(() => getLanguageStatus(guide, lang), [guide, lang]);
   const { tone, icon, label } = useStatusAppearance(status);
+  const hasLargeText = useHasLargeText();
   const selectedText = isSelected && styles.selectedText;
 
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: hasLargeText ? '100%' : '50%' }]}>
       <Touchable
         role="radio"
         aria-label={`${LANGUAGE_NAMES[lang]}: ${label}`}
@@ -38,6 +40,7 @@ function LanguageOption({ guide, lang, isSelected, onPress }: OptionProps): Reac
         </Text>
         <View style={styles.status}>
           <Icon
+            isInline
             name={icon}
             size={14}
             color={tone === 'neutral' ? 'secondary' : tone}
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     marginHorizontal: -spacing.xs,
   },
-  cell: { width: '50%', paddingHorizontal: spacing.xs },
+  cell: { paddingHorizontal: spacing.xs },
   option: {
     flexGrow: 1,
     minHeight: sizes.input,

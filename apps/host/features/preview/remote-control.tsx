@@ -40,6 +40,7 @@ export function RemoteControl({
 const styles = StyleSheet.create({
   remote: {
     flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,

@@ -48,7 +48,7 @@ export function PropertyCard({ property, nowMs }: Props): ReactElement {
           <Text variant="heading" role="none" numberOfLines={2}>
             {property.name}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={3}>
             {property.city} · {lastSyncText}
           </Text>
         </View>

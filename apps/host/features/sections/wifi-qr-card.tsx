@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { SurfaceProvider } from '@/components/surface';
 import { Text } from '@/components/text';
+import { useHasLargeText } from '@/components/use-scaled-width';
 import { useLanguage } from '@/lib/i18n';
 
 const QR_SIZE = 112;
@@ -19,9 +20,10 @@ interface Props {
 export function WifiQrCard({ credentials }: Props): ReactElement {
   const { t } = useTranslation('sections');
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   return (
     <SurfaceProvider value="navy">
-      <View style={styles.card}>
+      <View style={[styles.card, !hasLargeText && styles.row]}>
         {credentials ? (
           <WifiQrCode {...credentials} size={QR_SIZE} language={language} />
         ) : (
@@ -29,7 +31,7 @@ export function WifiQrCard({ credentials }: Props): ReactElement {
             <Icon name="qr-code-outline" size={44} />
           </View>
         )}
-        <View style={styles.texts}>
+        <View style={[styles.texts, !hasLargeText && styles.fill]}>
           <Text variant="bodyStrong" color="accent">
             {t('wifi.qr.title')}
           </Text>
@@ -43,9 +45,9 @@ export function WifiQrCard({ credentials }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.card,
@@ -59,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.cardOnNavy,
   },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { gap: spacing.xs },
 });

@@ -2,13 +2,14 @@ import { colors, fonts, fontSizes, spacing } from '@porchlight/theme';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/icon';
 import { playTapHaptic } from '@/lib/haptics';
 
-const TAB_BAR_HEIGHT = 60;
+const ICON_AREA_HEIGHT = 44;
+const LABEL_LINE_HEIGHT = 16;
 
 interface TabIconProps {
   name: 'home' | 'person';
@@ -26,6 +27,9 @@ function TabIcon({ name, isFocused }: TabIconProps): ReactElement {
 export function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // iOS does not scale a tab's label. It shows an enlarged copy on a long press.
+  const labelHeight = LABEL_LINE_HEIGHT * (Platform.OS === 'ios' ? 1 : fontScale);
   return (
     <Tabs
       screenListeners={{ tabPress: playTapHaptic }}
@@ -34,7 +38,7 @@ export function TabsLayout(): ReactElement {
         tabBarActiveTintColor: colors.gold,
         tabBarInactiveTintColor: colors.textOnNavySecondary,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: [styles.bar, { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom }],
       }}
     >
       <Tabs.Screen
@@ -57,5 +61,5 @@ export function TabsLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xxs, borderTopWidth: 0, backgroundColor: colors.tabBar },
-  label: { fontFamily: fonts.semibold, fontSize: fontSizes.xs, lineHeight: 16 },
+  label: { fontFamily: fonts.semibold, fontSize: fontSizes.xs, lineHeight: LABEL_LINE_HEIGHT },
 });

@@ -5,14 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 
 import type { TranslationStatus } from './translation-status';
 import { useStatusAppearance } from './use-status-appearance';
-
-/** Seven tabs share one row, so a language code cannot grow as much as other text. */
-const MAX_CODE_FONT_SCALE = 1.5;
 
 export const TAB_MARGIN = spacing.xxs;
 
@@ -40,12 +37,12 @@ export function LanguageTab({ lang, status, isSelected, onPress }: Props): React
       <View style={[styles.tab, { backgroundColor: fill }, isSelected && styles.selectedTab]}>
         <Text
           variant="captionStrong"
-          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={{ color: text }}
         >
           {code}
         </Text>
-        <Icon name={icon} size={16} tint={text} />
+        <Icon isInline name={icon} size={16} tint={text} />
       </View>
     </Touchable>
   );
