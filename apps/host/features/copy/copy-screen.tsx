@@ -1,4 +1,5 @@
 import type { HostGuide } from '@porchlight/api-client';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { useProperties } from '@/lib/guide/use-properties';
 import { CopyForm } from './copy-form';
 
 function CopySourceSelection({ target }: { target: HostGuide }): ReactElement {
-  const { t } = useTranslation('copy');
+  const { t } = useTranslation(['copy', 'properties']);
   const { properties, error, refetch } = useProperties();
   const [chosenId, setChosenId] = useState<string>();
 
@@ -29,7 +30,16 @@ function CopySourceSelection({ target }: { target: HostGuide }): ReactElement {
   if (!source) {
     return (
       <Screen title={t('title')}>
-        <EmptyState art="property" title={t('noSource.title')} message={t('noSource.message')} />
+        <EmptyState
+          art="property"
+          title={t('noSource.title')}
+          message={t('noSource.message')}
+          action={{
+            label: t('properties:list.add'),
+            icon: 'add',
+            onPress: () => router.push('/properties/new'),
+          }}
+        />
       </Screen>
     );
   }
