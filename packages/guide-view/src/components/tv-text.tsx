@@ -19,6 +19,7 @@ const variants = StyleSheet.create({
   title: { fontFamily: fonts.bold, fontSize: 72, lineHeight: 86, letterSpacing: -1.5 },
   titleSmall: { fontFamily: fonts.bold, fontSize: 54, lineHeight: 66, letterSpacing: -0.8 },
   heading: { fontFamily: fonts.semibold, fontSize: 38, lineHeight: 48, letterSpacing: -0.4 },
+  bodyLarge: { fontFamily: fonts.regular, fontSize: 44, lineHeight: 62, letterSpacing: -0.4 },
   body: { fontFamily: fonts.regular, fontSize: 34, lineHeight: 50 },
   label: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 36 },
   caption: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 40 },

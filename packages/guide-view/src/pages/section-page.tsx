@@ -14,10 +14,14 @@ import { useGuideContext } from '../guide-context';
 import { getLabel } from '../i18n/labels';
 import { tvColors, tvRadii } from '../tv-tokens';
 
+/** Up to this length, a text that is alone on its page fits in large type. */
+const MAX_LARGE_BODY_LENGTH = 240;
+
 export function SectionPage({ section }: { section: Section }): ReactElement {
   const { language } = useGuideContext();
   const { title, body, items } = selectSectionText(section, language);
   const isWifi = section.kind === 'wifi';
+  const isBodyLarge = !isWifi && items.length === 0 && body.length <= MAX_LARGE_BODY_LENGTH;
 
   return (
     <TextPageLayout
@@ -30,7 +34,7 @@ export function SectionPage({ section }: { section: Section }): ReactElement {
           <WifiCredentials section={section} isLarge />
         </View>
       )}
-      <Paragraphs text={body} />
+      <Paragraphs text={body} isLarge={isBodyLarge} />
       {items.length > 0 && <NumberedList items={items} />}
     </TextPageLayout>
   );
