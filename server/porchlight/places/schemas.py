@@ -90,8 +90,19 @@ class PlaceDetails(PlaceSuggestion):
     reviews: list[Review]
 
 
+class PlaceLocation(RequestSchema):
+    name: PlaceName
+    address: Address
+    lat: Latitude
+    lng: Longitude
+
+
 class PlaceCreate(RequestSchema):
-    """Carries the details that the client fetched, so that adding a place needs no provider."""
+    """Carries the details that the client fetched, so that adding a place needs no provider.
+
+    `fetchedLocation` has the provider's own values, and a refresh keeps each field that differs
+    from it. Without it, `name`, `address`, `lat` and `lng` count as the provider's.
+    """
 
     id: UUID
     provider_place_id: ProviderPlaceId | None = None
@@ -110,6 +121,7 @@ class PlaceCreate(RequestSchema):
     attribution: Attribution | None = None
     host_note: HostNote = ""
     photo_id: UUID | None = None
+    fetched_location: PlaceLocation | None = None
 
 
 class PlaceUpdate(UpdateSchema):

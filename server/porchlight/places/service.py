@@ -30,12 +30,13 @@ def create_place(session: Session, property: PropertyModel, request: PlaceCreate
     require_unused_id(session, request.id)
     require_photo(session, property.id, request.photo_id)
     place = PlaceModel(
-        **request.model_dump(by_alias=False, exclude={"reviews"}),
+        **request.model_dump(by_alias=False, exclude={"reviews", "fetched_location"}),
         reviews=[review.model_dump(mode="json") for review in request.reviews],
     )
     if request.provider_place_id is not None:
         place.fetched_at = get_current_time()
-        place.fetched_location = request.model_dump(include=LOCATION_FIELDS)
+        location = request.fetched_location or request
+        place.fetched_location = location.model_dump(include=LOCATION_FIELDS)
     append_place(session, property.id, place)
 
 

@@ -155,6 +155,20 @@ def test_refresh_keeps_a_name_that_the_host_edited(host, place_provider, cafe_pa
     assert (place["name"], place["address"]) == ("Our corner café", "Rua Nova 1")
 
 
+@pytest.mark.parametrize(
+    "edits",
+    [{"name": "Our corner café"}, {"address": "Behind the church"}, {"lat": 37.2, "lng": -8.5}],
+    ids=["name", "address", "pin"],
+)
+def test_refresh_keeps_an_edit_made_before_the_first_save(host, property_path, details, edits):
+    fetched = {"fetchedLocation": select_fields(details, ["name", "address", "lat", "lng"])}
+    place_id = add_item(post_place, host, property_path, **details | fetched | edits)["id"]
+
+    [place] = host.post(f"{property_path}/places/{place_id}/refresh").json()["places"]
+
+    assert select_fields(place, edits) == edits
+
+
 def test_refresh_of_an_unlisted_place_changes_nothing(
     host, property_path, place_provider, cafe, cafe_path
 ):

@@ -15,7 +15,7 @@ import { useServices } from '@/lib/services/services-context';
 import { PlaceCardSkeleton } from './place-card-skeleton';
 import { PlaceEditor } from './place-editor';
 import { fetchPlaceDetails, type PlaceReference } from './place-queries';
-import type { PlaceDraft } from './place-values';
+import { buildProviderDraft, type PlaceDraft } from './place-values';
 
 interface Props {
   guide: HostGuide;
@@ -35,7 +35,7 @@ function SuggestedPlaceEditor({ guide, reference }: Props): ReactElement {
     staleTime: Infinity,
   });
 
-  if (data) return <PlaceEditor guide={guide} draft={data} />;
+  if (data) return <PlaceEditor guide={guide} draft={buildProviderDraft(data)} />;
 
   function renderStatus(): ReactElement {
     if (!isOnline) {

@@ -1,4 +1,4 @@
-import type { HostGuide, PlaceCategory, PlaceCreate } from '@porchlight/api-client';
+import type { HostGuide, PlaceCategory, PlaceCreate, PlaceDetails } from '@porchlight/api-client';
 
 import { formatCoordinates } from './coordinates';
 
@@ -13,6 +13,12 @@ export interface PlaceValues {
   category: PlaceCategory;
   hostNote: string;
   photoId: string | null;
+}
+
+/** Records the provider's own values, from which a refresh tells what the host has edited. */
+export function buildProviderDraft(details: PlaceDetails): Omit<PlaceCreate, 'id'> {
+  const { name, address, lat, lng } = details;
+  return { ...details, fetchedLocation: { name, address, lat, lng } };
 }
 
 export function selectPlaceValues(place: PlaceDraft): PlaceValues {

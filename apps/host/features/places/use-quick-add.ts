@@ -8,6 +8,7 @@ import { getErrorMessage } from '@/lib/forms/error-messages';
 import { useServices } from '@/lib/services/services-context';
 
 import { fetchPlaceDetails } from './place-queries';
+import { buildProviderDraft } from './place-values';
 
 /** Adds a suggestion with its suggested category and no note, without leaving the search. */
 export function useQuickAdd(
@@ -20,7 +21,7 @@ export function useQuickAdd(
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
       const details = await fetchPlaceDetails(api, propertyId, suggestion);
-      const values = { ...details, id: randomUUID() };
+      const values = { ...buildProviderDraft(details), id: randomUUID() };
       await editQueue.submitEdit({ type: 'createPlace', propertyId, values });
     },
     onSuccess: () => showSuccessMessage(t('search.added')),
