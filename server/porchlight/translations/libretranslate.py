@@ -11,7 +11,6 @@ from porchlight.translations.translator import TransientTranslatorError, Transla
 MAX_BATCH_SIZE = 25
 TIMEOUT = httpx.Timeout(60, connect=5)
 TRANSIENT_CLIENT_ERRORS = {HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.TOO_MANY_REQUESTS}
-MAX_LOGGED_BODY_LENGTH = 200
 
 
 class _TranslateResponse(BaseModel):
@@ -44,18 +43,15 @@ class LibreTranslateTranslator:
         try:
             response = await self._client.post(self._url, json=body, timeout=TIMEOUT)
         except httpx.RequestError as error:
-            raise TransientTranslatorError(f"LibreTranslate request failed: {error!r}") from error
+            message = f"LibreTranslate request failed: {type(error).__name__}"
+            raise TransientTranslatorError(message) from error
 
-        if response.is_server_error:
-            # The body holds an exception's message, which can quote the guide text.
-            raise TransientTranslatorError(f"LibreTranslate returned status {response.status_code}")
         if not response.is_success:
-            is_transient = response.status_code in TRANSIENT_CLIENT_ERRORS
+            status_code = response.status_code
+            is_transient = response.is_server_error or status_code in TRANSIENT_CLIENT_ERRORS
             error_type = TransientTranslatorError if is_transient else TranslatorError
-            raise error_type(
-                f"LibreTranslate returned status {response.status_code}: "
-                f"{response.text[:MAX_LOGGED_BODY_LENGTH]}"
-            )
+            # The body can quote the guide text, in an exception's message or a proxy's error page.
+            raise error_type(f"LibreTranslate returned status {status_code}")
         try:
             return _TranslateResponse.model_validate_json(response.content).translated_texts
         except ValidationError as error:

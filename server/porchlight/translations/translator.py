@@ -7,7 +7,10 @@ from porchlight.languages import Language
 
 
 class TranslatorError(Exception):
-    """The translator failed in a way that repeating the same request would not fix."""
+    """The translator failed in a way that repeating the same request would not fix.
+
+    The message is logged, so it must not quote a text, a response body or another exception.
+    """
 
 
 class TransientTranslatorError(TranslatorError):

@@ -108,13 +108,11 @@ class TranslationWorker:
             await run_sync(queue.complete_job, self._context, job, result)
 
     async def _handle_failure(self, job: TranslationJob, error: Exception) -> None:
-        logger.warning(
-            "Translating %s/%s failed: %s",
-            job.entity_id,
-            job.lang,
-            error,
-            exc_info=None if isinstance(error, TranslatorError) else error,
-        )
+        if isinstance(error, TranslatorError):
+            logger.warning("Translating %s/%s failed: %s", job.entity_id, job.lang, error)
+        else:
+            # The message can quote guide text. The log filter removes it from `exc_info`.
+            logger.warning("Translating %s/%s failed", job.entity_id, job.lang, exc_info=error)
         if isinstance(error, TransientTranslatorError) and job.failure_count < len(RETRY_DELAYS):
             delay = RETRY_DELAYS[job.failure_count]
             await run_sync(queue.postpone_job, self._context.database, job, delay)

@@ -6,6 +6,7 @@ import pytest
 import time_machine
 
 from porchlight.clock import get_current_time
+from porchlight.logs import remove_exception_messages
 from porchlight.translations import queue, worker
 from porchlight.translations.queue import LEASE_DURATION, claim_pending_translations
 from porchlight.translations.translator import TransientTranslatorError, TranslatorError
@@ -120,6 +121,18 @@ def test_other_error_fails_without_a_retry(host, property_path, translator, erro
 
     assert get_states(section) == ALL_FAILED
     assert translator.call_count == len(TARGET_LANGS)
+
+
+def test_unexpected_error_is_logged_without_its_message(
+    host, property_path, translator, caplog, monkeypatch
+):
+    monkeypatch.setattr(caplog.handler, "filters", [remove_exception_messages])
+    translator.transform = raise_error(ValueError("Cannot encode: The key is under the mat"))
+
+    translate_checkout(host, property_path)
+
+    assert "ValueError" in caplog.text
+    assert "under the mat" not in caplog.text
 
 
 @pytest.mark.parametrize("function_name", ["claim_pending_translations", "complete_job"])
