@@ -40,6 +40,22 @@ def test_message_has_the_code_and_its_lifetime(connection, language):
     assert " 15 " in message.get_content()
 
 
+@pytest.mark.parametrize(
+    ("email", "expected_recipient"),
+    [
+        ("mara@müller.de", "mara@xn--mller-kva.de"),
+        ("mara@straße.de", "mara@xn--strae-oqa.de"),
+        ("inês@müller.de", "inês@müller.de"),
+    ],
+)
+def test_recipient_needs_smtputf8_only_for_its_local_part(connection, email, expected_recipient):
+    mailer = SmtpMailer("smtp://mail.example.com", SENDER)
+
+    mailer.send_password_reset_code(email, CODE, Language.EN)
+
+    assert connection.send_message.call_args.args[0]["To"] == expected_recipient
+
+
 def test_each_language_has_its_own_text():
     assert len({render_reset_mail(CODE, language).body for language in Language}) == len(Language)
 
