@@ -65,7 +65,7 @@ def split_text(text: str, context: ProtectionContext) -> list[TextPart]:
 def join_parts(parts: Iterable[TextPart], translated_templates: dict[str, str]) -> str:
     """Rebuild a text from its parts, with each segment's verified translation unmasked."""
     return "".join(
-        _interleave(MASK_PATTERN.split(translated_templates[part.template]), part.values)
+        _interleave_fragments(MASK_PATTERN.split(translated_templates[part.template]), part.values)
         if isinstance(part, Segment)
         else part
         for part in parts
@@ -74,7 +74,7 @@ def join_parts(parts: Iterable[TextPart], translated_templates: dict[str, str]) 
 
 def build_template(fragments: Sequence[str]) -> str:
     """Join text fragments with a numbered mask between each pair."""
-    return _interleave(fragments, (f"V{index}Z" for index in count()))
+    return _interleave_fragments(fragments, (f"V{index}Z" for index in count()))
 
 
 def is_translation_intact(
@@ -181,13 +181,13 @@ def _is_segment_boundary(line: str, span: ValueSpan) -> bool:
 
 def _build_segment_parts(fragments: list[str], values: list[str]) -> list[TextPart]:
     if not any(contains_letter(fragment) for fragment in fragments):
-        return [_interleave(fragments, values)]
+        return [_interleave_fragments(fragments, values)]
     padded_template = build_template(fragments)
     template = padded_template.strip()
     leading_space, _, trailing_space = padded_template.partition(template)
     return [leading_space, Segment(template, tuple(values)), trailing_space]
 
 
-def _interleave(fragments: Sequence[str], separators: Iterable[str]) -> str:
+def _interleave_fragments(fragments: Sequence[str], separators: Iterable[str]) -> str:
     pairs = zip(separators, fragments[1:], strict=False)
     return fragments[0] + "".join(separator + fragment for separator, fragment in pairs)

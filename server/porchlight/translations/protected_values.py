@@ -17,6 +17,7 @@ EMOJI_CHARACTERS = (
 )
 CURRENCY_SIGNS = "$£¥¢\u20a0-\u20bf"
 MIN_UNAMBIGUOUS_TERM_LENGTH = 8
+MAX_LABEL_DISTANCE = 80
 
 EMOJI_PATTERN = re.compile(f"[{EMOJI_CHARACTERS}]+")
 ADDRESS_PATTERN = re.compile(r"://|@\w|\w\w\.[a-z]{2}|\w\.[a-z]{2,}/|(?i:www)\.\w")
@@ -35,25 +36,31 @@ _VALUE_SIGN_PATTERN = re.compile(rf"\d|[#_½¼¾{CURRENCY_SIGNS}]|^[*%]+$")
 # In "10-minute walk" only the number is a value.
 _MEASURE_PATTERN = re.compile(r"\d{1,2}(?=(?:-[^\W\d_]{3,})+$)")
 _CURRENCY_NAMES = r"EUR|USD|GBP|CHF|BRL|CAD|AUD|MXN|(?i:euros?)"
+CURRENCY_PATTERN = re.compile(f"[{CURRENCY_SIGNS}]|{_CURRENCY_NAMES}")
 _UNIT_PATTERN = re.compile(
     rf"\d\s?(?:(?:{_CURRENCY_NAMES}|h|°\s?[CF]|AM|(?i:pm))\b|(?i:[ap]\.\s?m\b\.?))"
     rf"|\b(?:{_CURRENCY_NAMES})\s\d"
 )
 _LOWER_CASE_AM_PATTERN = re.compile(r"\d\sam\b")
 
-_CREDENTIAL_LABELS = r"password|passwort|kennwort|de passe|-passe|contraseña|wachtwoord|senha"
-_CODE_LABELS = rf"code|código|codice|clave|combination|\bpin|{_CREDENTIAL_LABELS}"
+CREDENTIAL_LABELS = r"password|passwort|kennwort|de passe|-passe|contraseña|wachtwoord|senha"
+_CODE_LABELS = rf"code|código|codice|clave|combination|\bpin|{CREDENTIAL_LABELS}"
 _CODE_SEPARATOR = r"(?:\s(?:is|ist|lautet|est|es|è|é)\b\s?:?|\s?[:=]|\s[-\u2013])\s*"
-# "code ", "code: " or "code for the front door is ".
-_CODE_INTRODUCTION = rf"(?i:{_CODE_LABELS})(?:(?:\s[^\s.,;!?]+){{0,4}}?{_CODE_SEPARATOR}|\s)"
+# What follows the label in "code ", "code: " or "code for the front door is ".
+LABEL_CONNECTOR = rf"(?:(?:\s[^\s.,;!?]+){{0,4}}?{_CODE_SEPARATOR}|\s)"
+_CODE_INTRODUCTION = rf"(?i:{_CODE_LABELS}){LABEL_CONNECTOR}"
 # Masking "NOT" in "the code is NOT the same" would reverse the meaning for most guests.
 _EMPHASIZED_WORDS = "PIN|NOT|NEVER|ONLY|NICHT|NIE|NUR|NIET|NOOIT|PAS|JAMAIS|NON|MAI|NUNCA|SOLO"
 _UPPER_CASE_CODE_PATTERN = re.compile(
     rf"{_CODE_INTRODUCTION}(?P<code>(?!(?:{_EMPHASIZED_WORDS})\b)[A-Z]{{3,}})(?![\w'\u2019])"
 )
 _QUOTED_CODE_PATTERN = re.compile(rf"{_CODE_INTRODUCTION}[\"«„“]\s?(?P<code>\w+)\s?[\"»“”]")
-_LABELED_PASSWORD_PATTERN = re.compile(rf"(?i:{_CREDENTIAL_LABELS})\s?:\s*(?P<code>\S+)\s*$")
-_CODE_SUFFIX_PATTERN = re.compile(r"\d\s[A-Z](?=[.,;!?)]|\s*$)")
+_LABELED_PASSWORD_PATTERN = re.compile(rf"(?i:{CREDENTIAL_LABELS})\s?:\s*(?P<code>\S+)\s*$")
+_CODE_LETTER_PATTERN = re.compile(r"\d\s[A-Z](?=[.,;!?)]|\s*$)")
+_CODE_SUFFIX_PATTERN = re.compile(r"[!?]+")
+_PRECEDING_LABEL_PATTERN = re.compile(
+    rf"(?i:(?P<password_label>{CREDENTIAL_LABELS})|{_CODE_LABELS}){LABEL_CONNECTOR}[\"«„“]?\Z"
+)
 
 # Words that are typed against a value without a space: "Check-in:3pm", "dall'8", "€12/night".
 _ATTACHED_PREFIX_PATTERN = re.compile(
@@ -70,6 +77,8 @@ _PRICE_RATE_PATTERN = re.compile(
 class ValueKind(Enum):
     FACT = auto()
     """A value that guests act on: a code, number, time, price, address or Wi-Fi credential."""
+    CODE_SUFFIX = auto()
+    """Punctuation after a code that may be part of it."""
     NAME = auto()
     EMOJI = auto()
 
@@ -96,14 +105,29 @@ def find_value_spans(line: str, context: ProtectionContext) -> list[ValueSpan]:
         *find_term_spans(line, context),
         *_find_token_spans(line),
         *_find_matching_spans(line, _UNIT_PATTERN, ValueKind.FACT),
-        *_find_matching_spans(line, _CODE_SUFFIX_PATTERN, ValueKind.FACT),
+        *_find_matching_spans(line, _CODE_LETTER_PATTERN, ValueKind.FACT),
         *_find_code_spans(line),
         *_find_matching_spans(line, EMOJI_PATTERN, ValueKind.EMOJI),
     ]
     # In German, "am" is a preposition: "Tonne 2 am Eingang".
     if context.source_lang != Language.DE:
         spans += _find_matching_spans(line, _LOWER_CASE_AM_PATTERN, ValueKind.FACT)
+    spans += [
+        ValueSpan(span.end, span.end + len(suffix), ValueKind.CODE_SUFFIX)
+        for span in spans
+        if span.kind is ValueKind.FACT and (suffix := find_code_suffix(line, span))
+    ]
     return sorted(spans, key=lambda span: span.start)
+
+
+def find_code_suffix(line: str, span: ValueSpan) -> str:
+    """Return the "!" of "The password is hunter2!". A keypad code, without letters, has none."""
+    suffix = _CODE_SUFFIX_PATTERN.match(line, span.end)
+    search_start = max(0, span.start - MAX_LABEL_DISTANCE)
+    if not suffix or not (label := _PRECEDING_LABEL_PATTERN.search(line, search_start, span.start)):
+        return ""
+    has_letter = any(character.isalpha() for character in line[span.start : span.end])
+    return suffix.group() if has_letter or label["password_label"] else ""
 
 
 def find_term_spans(text: str, context: ProtectionContext) -> Iterator[ValueSpan]:
@@ -115,15 +139,21 @@ def find_term_spans(text: str, context: ProtectionContext) -> Iterator[ValueSpan
 
 
 @lru_cache
-def _compile_term_pattern(term: str) -> re.Pattern[str]:
-    """Match a term without matching ordinary words, such as "guest" for the SSID "Guest"."""
-    flags = re.NOFLAG if term.strip().isalpha() else re.IGNORECASE
+def build_term_pattern(term: str) -> str:
+    """Return a pattern for each spelling of `term` that a keyboard produces."""
     spellings = {term, unicodedata.normalize("NFC", term), unicodedata.normalize("NFD", term)}
     alternatives = [
         "".join(_PATTERN_BY_TERM_CHARACTER.get(char, re.escape(char)) for char in spelling.strip())
         for spelling in sorted(spellings, key=len, reverse=True)
     ]
-    pattern = f"(?:{'|'.join(alternatives)})"
+    return f"(?:{'|'.join(alternatives)})"
+
+
+@lru_cache
+def _compile_term_pattern(term: str) -> re.Pattern[str]:
+    """Match a term without matching ordinary words, such as "guest" for the SSID "Guest"."""
+    flags = re.NOFLAG if term.strip().isalpha() else re.IGNORECASE
+    pattern = build_term_pattern(term)
     if len(term) < MIN_UNAMBIGUOUS_TERM_LENGTH:
         pattern = rf"(?<!\w){pattern}(?!\w)"
     return re.compile(pattern, flags)

@@ -1,12 +1,12 @@
 import hashlib
 import json
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
-from porchlight.translations.masking import merge_spans
-from porchlight.translations.protected_values import ProtectionContext, ValueKind, find_value_spans
+from porchlight.translations.facts import StoredFact, do_facts_differ, extract_block_facts
+from porchlight.translations.protected_values import ProtectionContext
 
-FactsByBlock = dict[str, list[str]]
+FactsByBlock = dict[str, Sequence[StoredFact]]
 """The codes, times and prices of each block of a text, in order, keyed by the block's hash."""
 
 
@@ -36,26 +36,18 @@ def compute_source_hash(text: GuideText) -> str:
 
 
 def extract_facts(text: GuideText, context: ProtectionContext) -> FactsByBlock:
-    return {
-        _compute_hash(block): [
-            fact for line in block.splitlines() for fact in _extract_line_facts(line, context)
-        ]
-        for block in text.blocks
-    }
+    return {_compute_hash(block): extract_block_facts(block, context) for block in text.blocks}
 
 
 def have_facts_changed(old_facts: FactsByBlock, new_facts: FactsByBlock) -> bool:
-    """Compare in order, so that swapped codes count, but skip unedited blocks, which may move."""
+    """Skip unedited blocks, which may move."""
 
-    def list_edited_facts(facts: FactsByBlock, other_facts: FactsByBlock) -> list[str]:
+    def list_edited_facts(facts: FactsByBlock, other_facts: FactsByBlock) -> list[StoredFact]:
         return [fact for key in facts if key not in other_facts for fact in facts[key]]
 
-    return list_edited_facts(old_facts, new_facts) != list_edited_facts(new_facts, old_facts)
-
-
-def _extract_line_facts(line: str, context: ProtectionContext) -> list[str]:
-    spans = [span for span in find_value_spans(line, context) if span.kind is ValueKind.FACT]
-    return [line[span.start : span.end] for span in merge_spans(line, spans)]
+    return do_facts_differ(
+        list_edited_facts(old_facts, new_facts), list_edited_facts(new_facts, old_facts)
+    )
 
 
 def _compute_hash(text: str) -> str:

@@ -1,7 +1,10 @@
+from hashlib import sha256
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
+from porchlight.translations.models import TranslationModel
 from tests.support.api import create_property, find_section, get_property_path
 from tests.support.content import (
     get_states,
@@ -65,6 +68,10 @@ def test_changed_time_is_flagged_in_the_kiosk_guide(host, property_path, kiosk, 
         (["Gate 1111", "Door 2222"], ["Gate 2222", "Door 1111"], True),
         (["Gate 1111", "No pets"], ["No pets"], True),
         (["No pets"], ["No pets", "Quiet from 22:00"], True),
+        (["Gate code 1111, door code 2222"], ["Door code 1111, gate code 2222"], True),
+        (["Parking is €12/night"], ["Parking is €12/week"], True),
+        (["Parking is 12 pounds"], ["Parking is 12 dollars"], True),
+        (["The password is hunter2"], ["The password is hunter2!"], True),
         (["Gate 1111", "Door 2222"], ["Door 2222", "Gate 1111"], False),
         (["Gate 1111", "Door 2222"], ["Door 2222", "The gate opens with 1111."], False),
         (["Quiet from 22:00"], ["Quiet from 22:00 🌙"], False),
@@ -79,6 +86,35 @@ def test_has_outdated_values_follows_codes_times_and_prices(
     section = save_section(host, property_path, "rules", items=new_items)
 
     assert get_german_flags(section) == (True, expected_has_outdated_values)
+
+
+@pytest.mark.parametrize(
+    ("new_body", "expected_flags"),
+    [
+        ("It is €12/night. The password is hunter2!", (False, False)),
+        ("We charge €12/night. Your password is hunter2!", (True, False)),
+        ("It is €15/night. The password is hunter2!", (True, True)),
+    ],
+    ids=["unchanged", "reworded", "changed"],
+)
+def test_facts_stored_as_bare_values_are_compared_by_value(
+    host, property_path, context, new_body, expected_flags
+):
+    body = "It is €12/night. The password is hunter2!"
+    section = save_section(host, property_path, "welcome", body=body)
+    save_manual_translation(host, property_path, section, "de", body="Willkommen")
+    source_facts = {
+        sha256(b"").hexdigest(): [],
+        sha256(body.encode()).hexdigest(): ["€12", "hunter2"],
+    }
+    with context.database.begin_write() as session:
+        session.execute(
+            update(TranslationModel).filter_by(lang="de").values(source_facts=source_facts)
+        )
+
+    section = save_section(host, property_path, "welcome", body=new_body)
+
+    assert get_german_flags(section) == expected_flags
 
 
 def test_former_password_in_a_manual_text_is_outdated(host, property_path):
