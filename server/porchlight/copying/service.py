@@ -66,7 +66,7 @@ def _copy_sections(
         for section in _load_items(session, SectionModel, property.id)
     }
     for original in originals:
-        copy = copier.prepare_copy(original.id)
+        copy = copier.prepare_copy(original.id, is_wifi_section=original.kind is SectionKind.WIFI)
         text = copy.source
         update = _validate_text(SectionUpdate, original.id, asdict(text))
         section = counterparts.pop(_get_section_key(original.kind, text.title), None)

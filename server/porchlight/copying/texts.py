@@ -6,21 +6,15 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from porchlight.copying.redaction import WifiRedactor
 from porchlight.errors import ApiError, ErrorCode
 from porchlight.languages import Language
-from porchlight.translations.masking import merge_spans
 from porchlight.translations.models import TranslationModel
-from porchlight.translations.protected_values import (
-    MIN_UNAMBIGUOUS_TERM_LENGTH,
-    ProtectionContext,
-    find_term_spans,
-)
+from porchlight.translations.protected_values import ProtectionContext
 from porchlight.translations.schemas import TranslationState
 from porchlight.translations.service import build_manual_translation
 from porchlight.translations.source_text import GuideText
 from porchlight.translations.sources import load_protection_context, load_source_texts
-
-REDACTION_MARK = "…"
 
 
 @dataclass(frozen=True)
@@ -38,12 +32,9 @@ class TextCopier:
         self._origin = load_protection_context(session, origin_id)
         self._target = load_protection_context(session, target_id)
         self._sources = load_source_texts(session, origin_id)
-        self._redaction_context = ProtectionContext(
-            self._origin.source_lang,
-            wifi_credentials=tuple(filter(self._needs_redaction, self._origin.wifi_credentials)),
-        )
+        self._redactor = _build_redactor(self._origin, self._target)
 
-    def prepare_copy(self, entity_id: UUID) -> TextCopy:
+    def prepare_copy(self, entity_id: UUID, is_wifi_section: bool = False) -> TextCopy:
         """Return the item's texts as the target property needs them."""
         source = self._sources[entity_id]
         if source.is_blank:
@@ -60,9 +51,9 @@ class TextCopier:
             source = _require_usable_translation(rows[self._target.source_lang], source)
 
         return TextCopy(
-            source=source.map_blocks(self._redact_credentials),
+            source=self._redactor.redact_text(source, is_wifi_section),
             manual_texts={
-                lang: text.map_blocks(self._redact_credentials)
+                lang: self._redactor.redact_text(text, is_wifi_section)
                 for lang, text in manual_texts.items()
             },
             outdated_rows={row.lang: row for row in manual_rows if row.is_source_changed},
@@ -79,21 +70,16 @@ class TextCopier:
                 row.source_facts = outdated_row.source_facts
             self._session.add(row)
 
-    def _needs_redaction(self, credential: str) -> bool:
-        """Spare a network that both properties share, and an SSID such as "Guest" or the name."""
-        is_ordinary_word = credential.isalpha() and len(credential) < MIN_UNAMBIGUOUS_TERM_LENGTH
-        return not (
-            is_ordinary_word
-            or credential in self._target.wifi_credentials
-            or credential.casefold() in self._origin.property_name.casefold()
-        )
 
-    def _redact_credentials(self, text: str) -> str:
-        """Remove the origin's Wi-Fi credentials where the host typed them into a text."""
-        spans = sorted(find_term_spans(text, self._redaction_context), key=lambda span: span.start)
-        for span in reversed(merge_spans(text, spans)):
-            text = text[: span.start] + REDACTION_MARK + text[span.end :]
-        return text
+def _build_redactor(origin: ProtectionContext, target: ProtectionContext) -> WifiRedactor:
+    """Spare an SSID or password that the target property uses too."""
+    ssid, password = (
+        "" if credential == target_credential else credential
+        for credential, target_credential in zip(
+            origin.wifi_credentials, target.wifi_credentials, strict=True
+        )
+    )
+    return WifiRedactor(origin.property_name, ssid, password)
 
 
 def _require_usable_translation(row: TranslationModel, source: GuideText) -> GuideText:

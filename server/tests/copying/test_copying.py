@@ -144,6 +144,14 @@ def test_credentials_typed_into_a_text_are_removed(host, origin_path, post_copy)
     assert copy["translations"]["de"]["body"] == "Passwort: …"
 
 
+def test_credentials_that_both_properties_use_are_kept(host, property_path, origin_path, post_copy):
+    for path in (property_path, origin_path):
+        save_section(host, path, "wifi", wifiSsid="Harbour Net", wifiPassword="tide;pool")
+    section = save_section(host, origin_path, "welcome", body="Join Harbour Net with tide;pool")
+
+    assert find_section(post_copy([section]).json(), "welcome")["body"] == section["body"]
+
+
 @pytest.mark.parametrize("ssid", ["Guest", "Blue House", "Shared Net"])
 def test_ssid_that_reveals_nothing_stays_in_a_text(
     host, property_path, origin_path, post_copy, ssid
@@ -153,6 +161,38 @@ def test_ssid_that_reveals_nothing_stays_in_a_text(
     section = save_section(host, origin_path, "welcome", body=f"{ssid} parking")
 
     assert find_section(post_copy([section]).json(), "welcome")["body"] == f"{ssid} parking"
+
+
+@pytest.mark.parametrize(
+    ("wifi", "body"),
+    [
+        ({"wifiSsid": "Guest House"}, "Welcome to our Guest House"),
+        ({"wifiSsid": "Apartment"}, "Apartment keys go in the box"),
+        ({"wifiSsid": "Net", "wifiPassword": "912345678"}, "Call us on 912345678"),
+    ],
+)
+def test_ordinary_text_that_equals_a_credential_is_kept(host, origin_path, post_copy, wifi, body):
+    save_section(host, origin_path, "wifi", **wifi)
+    section = save_section(host, origin_path, "welcome", body=body)
+
+    assert find_section(post_copy([section]).json(), "welcome")["body"] == body
+
+
+@pytest.mark.parametrize("password", ["sunshine", "beach"], ids=["in the name", "short"])
+def test_password_that_is_an_ordinary_word_is_removed(host, origin_path, post_copy, password):
+    host.patch(origin_path, json={"name": "Sunshine Villa"})
+    save_section(host, origin_path, "wifi", wifiSsid="Net", wifiPassword=password)
+    section = save_section(host, origin_path, "welcome", body=f"The Wi-Fi password is {password}")
+
+    assert find_section(post_copy([section]).json(), "welcome")["body"] == "The Wi-Fi password is …"
+
+
+def test_password_in_the_wifi_note_is_removed_without_a_label(host, origin_path, post_copy):
+    wifi = save_section(
+        host, origin_path, "wifi", wifiSsid="Net", wifiPassword="beach", body="Try beach first"
+    )
+
+    assert find_section(post_copy([wifi]).json(), "wifi")["body"] == "Try … first"
 
 
 def test_replacing_a_built_in_section_needs_confirmation(
