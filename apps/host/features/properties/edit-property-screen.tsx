@@ -15,6 +15,7 @@ import {
   mapCoordinateFieldName,
   resolveCoordinates,
 } from '@/features/places/coordinates';
+import { PreviewButton } from '@/features/preview/preview-button';
 import { useEditor } from '@/lib/forms/use-editor';
 
 import { DeletePropertyAction } from './delete-property-action';
@@ -58,7 +59,12 @@ function PropertyEditor({ guide, onDeleted }: PropertyEditorProps): ReactElement
   }
 
   return (
-    <EditorScreen editor={editor} title={t('edit.title')} onSave={saveOrConfirmLanguage}>
+    <EditorScreen
+      editor={editor}
+      title={t('edit.title')}
+      headerRight={<PreviewButton page={{ name: 'home' }} editor={editor} />}
+      onSave={saveOrConfirmLanguage}
+    >
       <PropertyFields form={form} />
       <Controller
         control={form.control}
