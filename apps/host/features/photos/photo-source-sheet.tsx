@@ -8,6 +8,7 @@ import { Divider } from '@/components/divider';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 import { useDeviceAdapters } from '@/lib/device-adapters';
 import { showErrorMessage } from '@/lib/flash-messages';
 
@@ -19,6 +20,7 @@ const SOURCE_ICONS = { library: 'images-outline', camera: 'camera-outline' } as 
 interface Props {
   isVisible: boolean;
   title: string;
+  hint?: string;
   /** With 0, the sheet says that the property is full instead of offering the sources. */
   selectionLimit: number;
   onClose: () => void;
@@ -31,6 +33,7 @@ interface Props {
 export function PhotoSourceSheet({
   isVisible,
   title,
+  hint,
   selectionLimit,
   onClose,
   onPick,
@@ -78,6 +81,7 @@ export function PhotoSourceSheet({
         onClose={onClose}
         onHidden={() => void openRequestedPicker()}
       >
+        {hint ? <Text color="secondary">{hint}</Text> : null}
         {selectionLimit > 0 ? (
           <Card isPadded={false}>
             {renderSourceRow('library')}

@@ -121,6 +121,7 @@ function PhotoLibrary({ guide: { property, photos }, onRefresh }: Props): ReactE
       <PhotoSourceSheet
         isVisible={isChoosingSource}
         title={t('add')}
+        hint={t('addHint')}
         selectionLimit={freeSlotCount}
         onClose={() => setIsChoosingSource(false)}
         onPick={(pickedPhotos) => void importPhotos(pickedPhotos)}
