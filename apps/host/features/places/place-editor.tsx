@@ -36,7 +36,8 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
   );
 
   function saveUnlessDuplicate(): void {
-    if (isNew && providerPlaceId && hasProviderPlace(guide, providerPlaceId)) {
+    const isInGuide = guide.places.some(({ id }) => id === itemId);
+    if (isNew && !isInGuide && providerPlaceId && hasProviderPlace(guide, providerPlaceId)) {
       showDuplicateMessage();
     } else {
       editor.save();

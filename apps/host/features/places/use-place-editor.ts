@@ -37,7 +37,8 @@ export function usePlaceEditor({ guide, placeId, draft }: PlaceEditorOptions): E
     selectValues: ({ places }, itemId) =>
       selectPlaceValues(places.find(({ id }) => id === itemId) ?? draft),
     buildEdit: ({ itemId, changes }) =>
-      placeId === undefined
+      // A new place's editor stays open if the host types during its first save.
+      placeId === undefined && !guide.places.some(({ id }) => id === itemId)
         ? {
             type: 'createPlace',
             propertyId,
