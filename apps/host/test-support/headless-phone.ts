@@ -12,7 +12,10 @@ import { APP_API_URL, TestNetwork } from './test-network';
 const phones = new Set<HeadlessPhone>();
 
 afterEach(() => {
-  phones.forEach((phone) => phone.kill());
+  for (const phone of phones) {
+    phone.kill();
+    phone.network.setConnected(false);
+  }
   phones.clear();
 });
 
@@ -54,7 +57,7 @@ export class HeadlessPhone {
   kill() {
     this.stopServices?.();
     this.stopServices = null;
-    this.services?.queryClient.clear();
+    this.services?.guideCache.clear();
   }
 
   async restart(host: HostDriver) {
@@ -94,8 +97,12 @@ export class HeadlessPhone {
   waitForQueue(isExpected: (state: EditQueueState) => boolean) {
     const { store } = this.editQueue;
     return new Promise<void>((resolve) => {
-      const checkState = () => isExpected(store.getState()) && resolve();
-      store.subscribe(checkState);
+      const unsubscribe = store.subscribe(checkState);
+      function checkState() {
+        if (!isExpected(store.getState())) return;
+        unsubscribe();
+        resolve();
+      }
       checkState();
     });
   }
