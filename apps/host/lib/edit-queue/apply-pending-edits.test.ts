@@ -36,7 +36,7 @@ beforeAll(async () => {
   });
 });
 
-function queueEdit(edit, rejection = null) {
+function buildQueuedEdit(edit, rejection = null) {
   const createdAt = '2027-05-01T10:00:00Z';
   return {
     id: 'edit',
@@ -47,8 +47,8 @@ function queueEdit(edit, rejection = null) {
   };
 }
 
-function queueCheckoutEdit(values, rejection = null) {
-  return queueEdit({ type: 'updateSection', itemId: checkoutId, values }, rejection);
+function buildCheckoutEdit(values, rejection = null) {
+  return buildQueuedEdit({ type: 'updateSection', itemId: checkoutId, values }, rejection);
 }
 
 function getCheckoutTranslations(edit) {
@@ -56,19 +56,19 @@ function getCheckoutTranslations(edit) {
 }
 
 test('a text edit makes machine translations pending and drops their text', () => {
-  const { fr } = getCheckoutTranslations(queueCheckoutEdit({ body: 'Please leave by 10:00.' }));
+  const { fr } = getCheckoutTranslations(buildCheckoutEdit({ body: 'Please leave by 10:00.' }));
 
   expect(fr).toMatchObject({ state: 'pending', body: '' });
 });
 
-test('hiding a section leaves its translations alone', () => {
-  const { fr } = getCheckoutTranslations(queueCheckoutEdit({ visible: false }));
+test('hiding a section does not change its translations', () => {
+  const { fr } = getCheckoutTranslations(buildCheckoutEdit({ visible: false }));
 
   expect(fr.state).toBe('done');
 });
 
 test('a reworded source keeps the manual text and flags it', () => {
-  const { de } = getCheckoutTranslations(queueCheckoutEdit({ body: 'Please leave by 10:00.' }));
+  const { de } = getCheckoutTranslations(buildCheckoutEdit({ body: 'Please leave by 10:00.' }));
 
   expect(de).toMatchObject({
     body: 'Abreise bis 10:00.',
@@ -78,14 +78,14 @@ test('a reworded source keeps the manual text and flags it', () => {
 });
 
 test('a changed time marks the manual text as having outdated values', () => {
-  const { de } = getCheckoutTranslations(queueCheckoutEdit({ body: 'Leave by 11:00.' }));
+  const { de } = getCheckoutTranslations(buildCheckoutEdit({ body: 'Leave by 11:00.' }));
 
   expect(de.hasOutdatedValues).toBe(true);
 });
 
 test('a new source language makes the previous one a pending target', () => {
   const translations = getCheckoutTranslations(
-    queueEdit({ type: 'updateProperty', values: { sourceLang: 'pt' } }),
+    buildQueuedEdit({ type: 'updateProperty', values: { sourceLang: 'pt' } }),
   );
 
   expect(translations).not.toHaveProperty('pt');
@@ -93,11 +93,11 @@ test('a new source language makes the previous one a pending target', () => {
 });
 
 test('a rejected edit is not applied', () => {
-  expect(applyPendingEdits(guide, [queueCheckoutEdit({ body: 'Refused' }, REJECTION)])).toBe(guide);
+  expect(applyPendingEdits(guide, [buildCheckoutEdit({ body: 'Refused' }, REJECTION)])).toBe(guide);
 });
 
 test('a create that the guide already has is not added twice', () => {
-  const create = queueEdit({
+  const create = buildQueuedEdit({
     type: 'createPhoto',
     values: { id: photoId, caption: '', role: 'none' },
   });
@@ -106,7 +106,7 @@ test('a create that the guide already has is not added twice', () => {
 });
 
 test('the memoized guide follows a queue that grows and shrinks', () => {
-  const [first, second] = [queueCheckoutEdit({ title: 'Bye' }), queueCheckoutEdit({ body: 'Go' })];
+  const [first, second] = [buildCheckoutEdit({ title: 'Bye' }), buildCheckoutEdit({ body: 'Go' })];
   const queues = [[first], [first, second], [second], []];
 
   const guides = queues.map((edits) => selectPendingGuide(guide, edits));
@@ -115,7 +115,7 @@ test('the memoized guide follows a queue that grows and shrinks', () => {
 });
 
 test('deleting the cover photo clears it in the properties list', () => {
-  const deletion = queueEdit({ type: 'deletePhoto', itemId: photoId });
+  const deletion = buildQueuedEdit({ type: 'deletePhoto', itemId: photoId });
 
   expect(applyPendingPropertyEdits([guide.property], [deletion])).toMatchObject([
     { coverPhotoId: null },
@@ -124,7 +124,7 @@ test('deleting the cover photo clears it in the properties list', () => {
 
 test("a translation edit marks its item's tile, and no other", () => {
   const statuses = getAreaSyncStatuses(guide, [
-    queueEdit({ type: 'clearTranslation', itemId: checkoutId, lang: 'de' }),
+    buildQueuedEdit({ type: 'clearTranslation', itemId: checkoutId, lang: 'de' }),
   ]);
 
   expect(Object.entries(statuses).filter(([, status]) => status !== 'synced')).toEqual([
@@ -132,10 +132,10 @@ test("a translation edit marks its item's tile, and no other", () => {
   ]);
 });
 
-test('a rejected edit outranks a waiting one on a tile', () => {
+test('a tile with a rejected and a waiting edit has the status rejected', () => {
   const edits = [
-    queueCheckoutEdit({ body: 'Refused' }, REJECTION),
-    queueCheckoutEdit({ visible: false }),
+    buildCheckoutEdit({ body: 'Refused' }, REJECTION),
+    buildCheckoutEdit({ visible: false }),
   ];
 
   expect(getAreaSyncStatuses(guide, edits).checkout).toBe('rejected');
@@ -145,27 +145,27 @@ test('applyPendingEdits predicts the guide that the server ends with', async () 
   const host = await signUpHost();
   const phone = await HeadlessPhone.signIn(host);
 
-  const property = fc.asyncProperty(
+  const invariant = fc.asyncProperty(
     fc.array(editStep, { minLength: 40, maxLength: 40 }),
     async (steps) => {
-      const driver = await host.createProperty();
-      const script = new EditScript(await driver.getGuide());
-      await phone.services.guideCache.refreshGuide(driver.id);
+      const property = await host.createProperty();
+      const script = new EditScript(await property.getGuide());
+      await phone.services.guideCache.refreshGuide(property.id);
       await phone.services.guideCache.refreshAll();
       phone.setOnline(false);
       for (const step of steps) {
         await script.enqueueStep(phone, step);
       }
-      const predicted = script.normalizeGuide(phone.getGuide(driver.id));
+      const predicted = script.normalizeGuide(phone.getGuide(property.id));
 
       phone.setOnline(true);
       await phone.waitUntilSent();
 
-      expect(script.normalizeGuide(await driver.getGuide())).toEqual(predicted);
+      expect(script.normalizeGuide(await property.getGuide())).toEqual(predicted);
     },
   );
 
-  await fc.assert(property, {
+  await fc.assert(invariant, {
     seed: 1,
     numRuns: 3,
     endOnFailure: true,

@@ -116,6 +116,11 @@ export function createEditQueue(dependencies: EditQueueDependencies): EditQueue 
     },
     async discardEdit(editId) {
       await store.changeQueue((edits) => planDiscard(edits, editId));
+      // Otherwise the later edits would wait for the timeout of a discarded edit's request.
+      const { sendingEditId, failedEditId } = store.state.getState();
+      if (editId === (sendingEditId ?? failedEditId)) {
+        sender.abort();
+      }
       sender.skipBackoff();
     },
     discardPropertyEdits: (propertyId) =>

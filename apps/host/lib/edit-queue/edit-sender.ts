@@ -13,6 +13,7 @@ import { PhotoFileError, sendEdit, type EditTransport } from './send-edit';
 import type { Submissions } from './submissions';
 
 const RETRY_BACKOFF = { baseMs: 1_000, maxMs: 30_000 };
+const IDLE_STATE = { sendingEditId: null, failedEditId: null, failureCount: 0 };
 
 interface EditSenderDependencies {
   store: EditStore;
@@ -90,11 +91,12 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
   }
 
   function startBackoff(error: unknown): void {
-    const failureCount = store.state.getState().failureCount + 1;
+    const { sendingEditId, failedEditId, failureCount: previousCount } = store.state.getState();
+    const failureCount = sendingEditId === failedEditId ? previousCount + 1 : 1;
     const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1_000 : 0;
     const delayMs = Math.max(retryAfterMs, computeBackoffMs(failureCount, RETRY_BACKOFF));
     backoffTimer = setTimeout(skipBackoff, delayMs);
-    store.state.setState({ failureCount, sendingEditId: null });
+    store.state.setState({ sendingEditId: null, failedEditId: sendingEditId, failureCount });
   }
 
   function findNextEdit(): QueuedEdit | undefined {
@@ -107,7 +109,7 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
         store.state.setState({ sendingEditId: next.id });
         await deliverEdit(next, signal);
         if (!signal.aborted) {
-          store.state.setState({ sendingEditId: null, failureCount: 0 });
+          store.state.setState(IDLE_STATE);
         }
       }
     } catch (error) {
@@ -150,7 +152,7 @@ export function createEditSender(dependencies: EditSenderDependencies): EditSend
     cancelBackoff();
     activeRun?.abort();
     activeRun = null;
-    store.state.setState({ sendingEditId: null, failureCount: 0 });
+    store.state.setState(IDLE_STATE);
     submissions.resolveAllAsQueued();
   }
 

@@ -14,7 +14,9 @@ export interface EditQueueState {
   /** The signed-in host's edits, in ascending order of `sequence`. */
   edits: QueuedEdit[];
   sendingEditId: string | null;
-  /** Consecutive failed attempts to send the first waiting edit. */
+  /** The edit of the last attempt, if that attempt failed and will be repeated. */
+  failedEditId: string | null;
+  /** Consecutive failed attempts to send `failedEditId`. */
   failureCount: number;
   unreadableCount: number;
   hasLoadFailed: boolean;
@@ -54,6 +56,7 @@ export function createEditStore(storage: KeyValueStorage, photoStorage: PhotoSto
   const state = createStore<EditQueueState>(() => ({
     edits: [],
     sendingEditId: null,
+    failedEditId: null,
     failureCount: 0,
     unreadableCount: 0,
     hasLoadFailed: false,

@@ -40,7 +40,7 @@ export type Edit = { propertyId: string } & (
 export type EditOfType<Type extends string> = Extract<Edit, { type: Type }>;
 
 export interface Rejection {
-  /** `superseded`: a later edit has since saved one of the same fields. */
+  /** `superseded`: a later edit sets one of the same fields. */
   code: ErrorCode | 'superseded' | 'photo_file_unreadable';
   fieldErrors: FieldError[];
 }

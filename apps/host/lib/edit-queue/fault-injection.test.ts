@@ -1,6 +1,5 @@
 /** `QUEUE_TEST_EDIT_COUNT=10000` makes a long run, and `QUEUE_TEST_SEED` another sequence. */
 import * as fc from 'fast-check';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { HeadlessPhone } from '@/test-support/headless-phone';
 import { buildErrorResponse, loseResponse, signUpHost } from '@/test-support/test-network';
@@ -12,7 +11,6 @@ const EDITS_PER_RUN = 50;
 const EDIT_COUNT = Number(process.env.QUEUE_TEST_EDIT_COUNT ?? 100);
 const SEED = Number(process.env.QUEUE_TEST_SEED ?? 1);
 const TIMEOUT_PER_EDIT_MS = 1_000;
-const POLL_INTERVAL_MS = 2;
 
 const FAULTS = {
   dropRequest: () => Promise.reject(new TypeError('Network request failed')),
@@ -36,7 +34,7 @@ const faultyStep = fc.record({
     { arbitrary: fc.constant(null), weight: 2 },
     { arbitrary: fc.constantFrom(...Object.keys(FAULTS)), weight: 1 },
   ),
-  afterwards: fc.constantFrom(
+  nextAction: fc.constantFrom(
     'continue',
     'continue',
     'continue',
@@ -59,12 +57,12 @@ async function recoverPhone(phone, host) {
 async function waitUntilSent(phone, host) {
   while (!phone.isRunning || phone.edits.some(isWaiting)) {
     await recoverPhone(phone, host);
-    await sleep(POLL_INTERVAL_MS);
+    await phone.waitForQueue(({ sendingEditId }) => sendingEditId === null);
   }
 }
 
-/** Plays `steps` against a new property, and returns the state in which the server ends. */
-async function playSteps(phone, host, steps) {
+/** Runs `steps` against a new property, and returns the state in which the server ends. */
+async function runSteps(phone, host, steps) {
   const property = await host.createProperty();
   const script = new EditScript(await property.getGuide());
   const { host: account, token } = phone.services.session.store.getState();
@@ -76,12 +74,12 @@ async function playSteps(phone, host, steps) {
     return fault ? FAULTS[fault](request, forward, phone) : forward();
   });
 
-  for (const { step, fault, afterwards } of steps) {
+  for (const { step, fault, nextAction } of steps) {
     await recoverPhone(phone, host);
     pendingFaults.push(...(fault ? [fault] : []));
     await script.enqueueStep(phone, step);
-    if (afterwards === 'kill') phone.kill();
-    if (afterwards === 'waitUntilSent') await waitUntilSent(phone, host);
+    if (nextAction === 'kill') phone.kill();
+    if (nextAction === 'waitUntilSent') await waitUntilSent(phone, host);
   }
   await waitUntilSent(phone, host);
 
@@ -100,20 +98,20 @@ test(
     const host = await signUpHost();
     const phone = await HeadlessPhone.signIn(host);
 
-    const property = fc.asyncProperty(
+    const invariant = fc.asyncProperty(
       fc.array(faultyStep, { minLength: EDITS_PER_RUN, maxLength: EDITS_PER_RUN }),
       async (steps) => {
-        const expected = await playSteps(
+        const expected = await runSteps(
           phone,
           host,
           steps.map(({ step }) => ({ step })),
         );
 
-        expect(await playSteps(phone, host, steps)).toEqual(expected);
+        expect(await runSteps(phone, host, steps)).toEqual(expected);
       },
     );
 
-    await fc.assert(property, {
+    await fc.assert(invariant, {
       seed: SEED,
       numRuns: Math.ceil(EDIT_COUNT / EDITS_PER_RUN),
       endOnFailure: true,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { holdResponse } from '@/test-support/test-network';
 
 import { EditStorageError } from './edit-storage';
@@ -34,6 +36,26 @@ test('an edit that was applied just before the app was killed is not applied twi
   expect(await property.getSection('checkout')).toMatchObject({ body: 'From another phone' });
 });
 
+test('an entry with formatVersion 1 is read and sent', async () => {
+  const { host, phone, property, propertyId } = await setUpPhone();
+  const { id: itemId } = await property.getSection('checkout');
+  const { uid } = phone.services.session.store.getState().host;
+  const entry = {
+    formatVersion: 1,
+    id: randomUUID(),
+    sequence: 7,
+    createdAt: '2027-05-01T10:00:00.000Z',
+    edit: { type: 'updateSection', propertyId, itemId, values: { body: 'Leave by ten.' } },
+    rejection: null,
+  };
+  phone.storage.values.set(`editQueue/${uid}/${entry.id}`, JSON.stringify(entry));
+
+  await phone.restart(host);
+  await phone.waitUntilSent();
+
+  expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
+});
+
 test('a failed storage write is reported, and nothing is queued or sent', async () => {
   const { phone, editCheckout } = await setUpPhone();
   jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
@@ -58,6 +80,7 @@ test('an edit stays queued until its removal from storage succeeds', async () =>
   jest.spyOn(phone.storage, 'multiRemove').mockRejectedValueOnce(new Error('I/O error'));
   await editCheckout({ body: 'Leave by ten.' });
   await phone.waitUntilSendFails();
+  expect(phone.edits).toMatchObject([{ rejection: null }]);
 
   await phone.editQueue.sendNow();
   await phone.waitUntilSent();

@@ -3,6 +3,7 @@ import {
   isCreate,
   isDelete,
   isUpdate,
+  isWaiting,
   type Edit,
   type QueuedEdit,
   type Rejection,
@@ -14,6 +15,8 @@ export interface QueueChange {
   removed?: QueuedEdit[];
 }
 
+const SUPERSEDED: Rejection = { code: 'superseded', fieldErrors: [] };
+
 /** Returns a key for each value that `edit` overwrites. */
 function listOverwrittenValues(edit: Edit): string[] {
   const targetId = getItemId(edit) ?? edit.propertyId;
@@ -24,6 +27,11 @@ function listOverwrittenValues(edit: Edit): string[] {
     return [`${targetId}.translations.${edit.lang}`];
   }
   return 'orderedIds' in edit ? [`${targetId}.${edit.type}`] : [];
+}
+
+function hasCommonValue(first: Edit, second: Edit): boolean {
+  const firstKeys = listOverwrittenValues(first);
+  return listOverwrittenValues(second).some((key) => firstKeys.includes(key));
 }
 
 function filterItemEdits(edits: QueuedEdit[], target: Edit): QueuedEdit[] {
@@ -40,12 +48,10 @@ export function planAcknowledgement(edits: QueuedEdit[], sent: QueuedEdit): Queu
   if (isDelete(sent.edit)) {
     return { removed: [...filterItemEdits(earlierEdits, sent.edit), sent] };
   }
-  const savedValues = listOverwrittenValues(sent.edit);
-  const rejection: Rejection = { code: 'superseded', fieldErrors: [] };
   return {
     written: earlierEdits
-      .filter(({ edit }) => listOverwrittenValues(edit).some((key) => savedValues.includes(key)))
-      .map((queuedEdit) => ({ ...queuedEdit, rejection })),
+      .filter(({ edit }) => hasCommonValue(edit, sent.edit))
+      .map((queuedEdit) => ({ ...queuedEdit, rejection: SUPERSEDED })),
     removed: [sent],
   };
 }
@@ -82,13 +88,19 @@ export function canRetry({ rejection }: QueuedEdit): boolean {
   return rejection?.code !== 'superseded' && rejection?.code !== 'photo_file_unreadable';
 }
 
-/** A retried edit keeps its sequence, so edits that were made after it still win. */
+/**
+ * A retried edit keeps its sequence. It is superseded instead if a later waiting edit sets one of
+ * the same values: the server may have applied that edit already, and would ignore its repetition.
+ */
 export function planRetry(edits: QueuedEdit[], editId: string): QueueChange {
-  return {
-    written: edits
-      .filter((queuedEdit) => queuedEdit.id === editId && canRetry(queuedEdit))
-      .map((queuedEdit) => ({ ...queuedEdit, rejection: null })),
-  };
+  const retried = edits.find(({ id, rejection }) => id === editId && rejection);
+  if (!retried || !canRetry(retried)) {
+    return {};
+  }
+  const isSuperseded = edits
+    .filter((queued) => isWaiting(queued) && queued.sequence > retried.sequence)
+    .some(({ edit }) => hasCommonValue(edit, retried.edit));
+  return { written: [{ ...retried, rejection: isSuperseded ? SUPERSEDED : null }] };
 }
 
 /** Discarding a create also discards the other edits of its item. */

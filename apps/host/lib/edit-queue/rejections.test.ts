@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
+import { buildErrorResponse, interceptOnce, loseResponse } from '@/test-support/test-network';
 
 import { freezeTimers, OVERLONG_TITLE, setUpPhone } from './test-support/queue-fixture';
 
@@ -18,27 +18,35 @@ async function enqueueInvalidSection(phone, propertyId) {
   return values.id;
 }
 
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   phone.setOnline(true);
   await phone.waitUntilSent();
 }
 
 afterEach(() => jest.useRealTimers());
 
-test('a rejected edit is kept with its error, and later edits are sent', async () => {
+test('the edits before and after a rejected edit are sent', async () => {
   const { phone, property, editCheckout } = await setUpPhone();
   phone.setOnline(false);
   await editCheckout({ visible: false });
   await editCheckout({ title: OVERLONG_TITLE });
   await editCheckout({ body: 'Leave by ten.' });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(await property.getSection('checkout')).toMatchObject({
     visible: false,
     title: '',
     body: 'Leave by ten.',
   });
+});
+
+test('a rejected edit is kept with its error', async () => {
+  const { phone, editCheckout } = await setUpPhone();
+
+  await editCheckout({ title: OVERLONG_TITLE });
+  await phone.waitUntilSent();
+
   expect(phone.edits).toMatchObject([
     {
       edit: { values: { title: OVERLONG_TITLE } },
@@ -85,18 +93,38 @@ test('Retry does not undo a later saved edit of the same field', async () => {
   ]);
 });
 
-test('a retried edit is sent before the edits that were made after it', async () => {
+test('Retry does not undo a later edit of the same field whose response was lost', async () => {
   const { phone, property, editCheckout } = await setUpPhone();
   refuseNextUpdate(phone);
   await editCheckout({ body: 'Old' });
   await phone.waitUntilSent();
-  phone.setOnline(false);
+  phone.network.intercept(interceptOnce('PATCH', loseResponse));
   await editCheckout({ body: 'New' });
+  await phone.waitUntilSendFails();
 
   await phone.editQueue.retryEdit(phone.edits[0].id);
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(await property.getSection('checkout')).toMatchObject({ body: 'New' });
+});
+
+test('a retried edit is sent before the edits that were made after it', async () => {
+  const { phone, editCheckout } = await setUpPhone();
+  refuseNextUpdate(phone);
+  await editCheckout({ body: 'Earlier' });
+  await phone.waitUntilSent();
+  phone.setOnline(false);
+  await editCheckout({ title: 'Later' });
+  const sentBodies = [];
+  phone.network.intercept(async (request, forward) => {
+    if (request.method === 'PATCH') sentBodies.push(await request.json());
+    return forward();
+  });
+
+  await phone.editQueue.retryEdit(phone.edits[0].id);
+  await reconnectPhone(phone);
+
+  expect(sentBodies).toEqual([{ body: 'Earlier' }, { title: 'Later' }]);
 });
 
 test('a corrected edit replaces the rejected one', async () => {
@@ -129,7 +157,7 @@ test('a correction that is refused too stays in the queue with its new text', as
   ]);
 });
 
-test('a rejected create takes over the text of its queued updates', async () => {
+test('a rejected create merges the text of its queued updates', async () => {
   const { phone, propertyId } = await setUpPhone();
   const itemId = await enqueueInvalidSection(phone, propertyId);
   await phone.editQueue.enqueueEdit({
@@ -139,7 +167,7 @@ test('a rejected create takes over the text of its queued updates', async () => 
     values: { body: 'Second draft' },
   });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.edits).toMatchObject([
     { edit: { type: 'createSection', values: { title: OVERLONG_TITLE, body: 'Second draft' } } },
@@ -151,7 +179,7 @@ test('a rejected create disappears if the host has since deleted its item', asyn
   const itemId = await enqueueInvalidSection(phone, propertyId);
   await phone.editQueue.enqueueEdit({ type: 'deleteSection', propertyId, itemId });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.edits).toEqual([]);
 });
@@ -180,7 +208,7 @@ test('an upload whose file is missing is rejected instead of blocking the queue'
   await editCheckout({ body: 'Leave by ten.' });
   phone.photoStorage.files.clear();
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.edits).toMatchObject([{ rejection: { code: 'photo_file_unreadable' } }]);
 });
@@ -191,7 +219,7 @@ test('the text of an edit is kept when another phone deleted its property', asyn
   await editCheckout({ body: 'Leave by ten.' });
   await host.api.DELETE('/v1/properties/{propertyId}', { params: property.params });
 
-  await reconnect(phone);
+  await reconnectPhone(phone);
 
   expect(phone.edits).toMatchObject([
     { edit: { values: { body: 'Leave by ten.' } }, rejection: { code: 'not_found' } },

@@ -11,19 +11,27 @@ import { freezeTimers, setUpPhone } from './test-support/queue-fixture';
 
 afterEach(() => jest.useRealTimers());
 
-test('an edit made offline shows at once and is sent on reconnect', async () => {
-  const { phone, property, editCheckout } = await setUpPhone();
+test('an edit made offline is in the guide at once', async () => {
+  const { phone, propertyId, editCheckout } = await setUpPhone();
   phone.setOnline(false);
 
   await editCheckout({ body: 'Leave by ten.' });
-  expect(phone.getGuide(property.id).sections.map(({ body }) => body)).toContain('Leave by ten.');
+
+  expect(phone.getGuide(propertyId).sections.map(({ body }) => body)).toContain('Leave by ten.');
+});
+
+test('an edit made offline is sent on reconnect', async () => {
+  const { phone, property, editCheckout } = await setUpPhone();
+  phone.setOnline(false);
+  await editCheckout({ body: 'Leave by ten.' });
+
   phone.setOnline(true);
   await phone.waitUntilSent();
 
   expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
 });
 
-test('a live edit wins over an earlier queued edit of the same field', async () => {
+test('an edit made online overwrites an earlier queued edit of the same field', async () => {
   const { phone, property, editCheckout } = await setUpPhone();
   phone.setOnline(false);
   await editCheckout({ body: 'Queued' });
@@ -84,13 +92,16 @@ test('a reorder that lacks an item from another phone puts that item last', asyn
   ]);
 });
 
-test('a 5xx is retried without the host', async () => {
+test('a 5xx is retried after the backoff', async () => {
   const { phone, property, editCheckout } = await setUpPhone();
   phone.network.intercept(
     interceptOnce('PATCH', async () => buildErrorResponse(500, 'internal_error')),
   );
-
+  freezeTimers();
   await editCheckout({ body: 'Leave by ten.' });
+  await phone.waitUntilSendFails();
+
+  await jest.advanceTimersByTimeAsync(1_000);
   await phone.waitUntilSent();
 
   expect(await property.getSection('checkout')).toMatchObject({ body: 'Leave by ten.' });
@@ -100,7 +111,7 @@ test('a 429 is retried after its Retry-After', async () => {
   const { phone, editCheckout } = await setUpPhone();
   const headers = { 'Retry-After': '60' };
   phone.network.intercept(async () => buildErrorResponse(429, 'rate_limited', { headers }));
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  freezeTimers();
   await editCheckout({ body: 'Leave by ten.' });
   await phone.waitUntilSendFails();
 

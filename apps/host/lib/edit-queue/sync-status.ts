@@ -1,6 +1,9 @@
 import type { HostGuide, SectionKind } from '@porchlight/api-client';
 
 import { getItemId, isWaiting, type Edit, type QueuedEdit } from './edit';
+import type { EditQueueState } from './edit-store';
+
+const BLOCKING_FAILURE_COUNT = 3;
 
 export type SyncStatus = 'synced' | 'unsynced' | 'rejected';
 
@@ -13,6 +16,17 @@ export function getSyncStatus(edits: QueuedEdit[]): SyncStatus {
     return 'synced';
   }
   return edits.every(isWaiting) ? 'unsynced' : 'rejected';
+}
+
+/**
+ * Returns the waiting edit that keeps failing and thereby blocks the later ones. The phone may
+ * count as offline meanwhile, because a proxy's error page is not an answer from the API.
+ */
+export function selectBlockingEdit(state: EditQueueState): QueuedEdit | undefined {
+  const firstEdit = state.edits.find(isWaiting);
+  const isBlocking =
+    firstEdit?.id === state.failedEditId && state.failureCount >= BLOCKING_FAILURE_COUNT;
+  return isBlocking ? firstEdit : undefined;
 }
 
 const AREAS_BY_EDIT_TYPE: Record<Edit['type'], GuideArea | null> = {

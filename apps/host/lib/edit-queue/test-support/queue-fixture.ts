@@ -37,7 +37,7 @@ export async function setUpPhone() {
   };
 }
 
-/** Stops the clock, so that `submitEdit` waits for the server however slow the machine is. */
+/** Stops the clock, so that no timeout or backoff ends unless the test advances it. */
 export function freezeTimers() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 }
