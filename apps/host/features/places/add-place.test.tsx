@@ -1,9 +1,10 @@
 import type { PlaceCreate } from '@porchlight/api-client';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@/test-support/press-button';
-import { renderApp, signUpHost } from '@/test-support/render-app';
-import { buildErrorResponse, type Interceptor } from '@/test-support/test-network';
+import { renderApp, signUpHost, waitUntilSent } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
+import { buildErrorResponse, holdResponse, type Interceptor } from '@/test-support/test-network';
 
 const CAFE = { name: 'Café Andorinha', providerPlaceId: 'sample-cafe-andorinha' };
 
@@ -31,6 +32,10 @@ async function openCard(name: string) {
 function interceptPath(path: string, interceptor: Interceptor): Interceptor {
   return (request, forward) =>
     request.url.endsWith(path) ? interceptor(request, forward) : forward();
+}
+
+async function respondWithRateLimit() {
+  return buildErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '1' } });
 }
 
 describe('search', () => {
@@ -75,28 +80,44 @@ describe('search', () => {
     expect(await screen.findByText(/^Place search needs an internet connection/)).toBeOnTheScreen();
   });
 
-  test('names the wait of a rate limit and searches again after it', async () => {
+  test('says how long to wait after a rate limit', async () => {
     const { network } = await openSearch();
-    const refusal = buildErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '1' } });
-    network.intercept(interceptPath('query=cafe', async () => refusal.clone()));
+    network.intercept(interceptPath('query=cafe', respondWithRateLimit));
+
     typeQuery('cafe');
-    await screen.findByText('Too many attempts. Try again in 1 second.');
+
+    expect(await screen.findByText('Too many attempts. Try again in 1 second.')).toBeOnTheScreen();
+  });
+
+  test('repeats a rate-limited request after its Retry-After', async () => {
+    const { network } = await openSearch();
+    network.intercept(interceptPath('query=cafe', respondWithRateLimit));
+    typeQuery('cafe');
+    await screen.findByText(/^Too many attempts/);
 
     network.intercept(null);
 
     expect(await screen.findByText(CAFE.name)).toBeOnTheScreen();
   });
 
-  test("the add button saves the provider's details and keeps the search open", async () => {
+  test("the add button saves the provider's details", async () => {
     const { listPlaces } = await openSearch();
     typeQuery('cafe');
 
     await pressButton(`Add ${CAFE.name}`);
 
     await screen.findByText('Added to your guide');
-    await waitFor(async () =>
-      expect(await listPlaces()).toMatchObject([{ ...CAFE, rating: 4.5, category: 'restaurant' }]),
-    );
+    await waitUntilSent();
+    expect(await listPlaces()).toMatchObject([{ ...CAFE, rating: 4.5, category: 'restaurant' }]);
+  });
+
+  test('stays open after the add button is pressed', async () => {
+    await openSearch();
+    typeQuery('cafe');
+
+    await pressButton(`Add ${CAFE.name}`);
+
+    await screen.findByText('Added to your guide');
     expect(screen.getByLabelText('Search for a place')).toHaveDisplayValue('cafe');
   });
 });
@@ -135,14 +156,49 @@ describe('card', () => {
     await userEvent.press(screen.getByRole('radio', { name: 'Hidden gem' }));
     fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Sit outside.');
 
-    await pressButton('Save');
+    await saveEditor();
 
-    await screen.findByRole('button', { name: `Reorder ${CAFE.name}` });
-    await waitFor(async () =>
-      expect(await listPlaces()).toMatchObject([
-        { ...CAFE, category: 'hidden_gem', hostNote: 'Sit outside.', ratingCount: 167 },
-      ]),
-    );
+    expect(await listPlaces()).toMatchObject([
+      { ...CAFE, category: 'hidden_gem', hostNote: 'Sit outside.', ratingCount: 167 },
+    ]);
+  });
+
+  test('a second save updates the place with a note typed during the first', async () => {
+    const { network, listPlaces } = await openSearch();
+    await openCard(CAFE.name);
+    const response = holdResponse(network, 'POST');
+    await pressButton('Save');
+    fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Sit outside.');
+    response.release();
+    await screen.findByRole('button', { name: 'Save', busy: false });
+
+    await saveEditor();
+
+    expect(await listPlaces()).toMatchObject([{ ...CAFE, hostNote: 'Sit outside.' }]);
+  });
+
+  test('returns to the list of places after a save', async () => {
+    await openSearch();
+    await openCard(CAFE.name);
+
+    await saveEditor();
+
+    expect(await screen.findByRole('button', { name: `Reorder ${CAFE.name}` })).toBeOnTheScreen();
+  });
+
+  test('a name edited before the first save outlasts a refresh', async () => {
+    const { property, services, listPlaces } = await openSearch();
+    await openCard(CAFE.name);
+    await pressButton('Edit name and location');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Our corner café');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Reorder Our corner café' });
+    await waitFor(async () => expect(await listPlaces()).toHaveLength(1));
+    const [place] = await listPlaces();
+
+    await act(() => services.properties.refreshPlace(property.id, place.id));
+
+    expect(await listPlaces()).toMatchObject([{ name: 'Our corner café' }]);
   });
 });
 
@@ -196,24 +252,20 @@ describe('by hand', () => {
     fireEvent(await screen.findByLabelText('Map for the pin'), 'pinChange', { lat: 37, lng: -8.6 });
     await pressButton('Done');
 
-    await pressButton('Save');
+    await saveEditor();
 
-    await waitFor(async () =>
-      expect(await listPlaces()).toMatchObject([
-        { name: '100% secret bench', providerPlaceId: null, lat: 37, lng: -8.6 },
-      ]),
-    );
+    expect(await listPlaces()).toMatchObject([
+      { name: '100% secret bench', providerPlaceId: null, lat: 37, lng: -8.6 },
+    ]);
   });
 
   test('takes typed coordinates without the map', async () => {
     const { listPlaces } = await openForm();
     fireEvent.changeText(screen.getByLabelText('Coordinates'), '37.09° N, 8.66° W');
 
-    await pressButton('Save');
+    await saveEditor();
 
-    await waitFor(async () =>
-      expect(await listPlaces()).toMatchObject([{ lat: 37.09, lng: -8.66 }]),
-    );
+    expect(await listPlaces()).toMatchObject([{ lat: 37.09, lng: -8.66 }]);
   });
 });
 

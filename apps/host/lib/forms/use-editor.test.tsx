@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { enterText } from '@/test-support/enter-text';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
 import { submitSignIn } from '@/test-support/sign-in';
-import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
+import { buildErrorResponse, holdResponse, interceptOnce } from '@/test-support/test-network';
 
 /** Opens the Check-out editor, which stands for every editor that is built on `useEditor`. */
 async function openEditor() {
@@ -33,9 +35,9 @@ test('a save sends only the changed fields', async () => {
   );
 
   typeMessage('Leave by 11:00.');
-  await pressButton('Save');
+  await saveEditor();
 
-  await waitFor(() => expect(recordBody).toHaveBeenCalledWith({ body: 'Leave by 11:00.' }));
+  expect(recordBody).toHaveBeenCalledWith({ body: 'Leave by 11:00.' });
 });
 
 test('a save without changes sends nothing', async () => {
@@ -47,7 +49,7 @@ test('a save without changes sends nothing', async () => {
   expect(network.requests.filter((request) => request.startsWith('PATCH'))).toEqual([]);
 });
 
-test("another phone's edit updates untouched fields and leaves typed text alone", async () => {
+test("another phone's edit updates untouched fields and keeps typed text", async () => {
   const { property } = await openEditor();
   typeMessage('My unsaved text');
 
@@ -58,13 +60,14 @@ test("another phone's edit updates untouched fields and leaves typed text alone"
 });
 
 test('text over the limit is kept and not sent', async () => {
-  const { property } = await openEditor();
+  const { network } = await openEditor();
 
   typeMessage('a'.repeat(4001));
   await pressButton('Save');
 
-  expect(await screen.findByText('Use at most 4,000 characters.')).toBeOnTheScreen();
-  expect((await property.getSection('checkout')).body).toBe('Leave by 10:00.');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use at most 4,000 characters.');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(4001));
+  expect(network.requests).not.toContainEqual(expect.stringMatching(/^PATCH/));
 });
 
 test("the server's field error is shown with the text that caused it", async () => {
@@ -85,20 +88,34 @@ test("the server's field error is shown with the text that caused it", async () 
 
 test('a save that is refused after the editor closed is kept as a rejected edit', async () => {
   const { network, services } = await openEditor();
-  network.intercept(
-    interceptOnce('PATCH', async () => {
-      act(() => router.back());
-      return buildErrorResponse(400, 'bad_request');
-    }),
-  );
-
+  let resolveResponse!: (response: Response) => void;
+  const response = new Promise<Response>((resolve) => (resolveResponse = resolve));
+  network.intercept(interceptOnce('PATCH', () => response));
   typeMessage('Refused text');
   await pressButton('Save');
+  act(() => router.back());
+
+  resolveResponse(buildErrorResponse(400, 'bad_request'));
 
   await screen.findByText("1 edit couldn't be saved.");
   expect(services.editQueue.store.getState().edits).toMatchObject([
     { edit: { values: { body: 'Refused text' } } },
   ]);
+});
+
+test('an editor that closes after a save stays open for text typed during the save', async () => {
+  const { network, property } = await openEditor();
+  act(() => router.push(`/properties/${property.id}/occasions/new`));
+  await screen.findByRole('heading', { name: 'New occasion' });
+  await enterText('Title', 'Happy birthday!');
+  const response = holdResponse(network, 'POST');
+  await pressButton('Save');
+
+  typeMessage('Typed during the save');
+  response.release();
+
+  await screen.findByText(/^Saved/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Typed during the save');
 });
 
 test('a failed storage write is reported and keeps the text', async () => {

@@ -37,7 +37,7 @@ interface EditorOptions<Values> {
   getFieldName?: FieldNameMapper;
   /** Runs when the server refuses the save, before the form shows the error. */
   onRefused?: (error: ApiError) => void;
-  /** Navigates away after a save. Without it, the editor stays open. */
+  /** Navigates away after a save, unless the host changed the form while it was being saved. */
   onSaved?: (itemId: string) => void;
 }
 
@@ -154,7 +154,10 @@ export function useEditor<Values extends FieldValues>(
     const outcome = await submitEdit(buildDraftEdit());
     baselineRef.current = values;
     showSuccessMessage(t(`editor.${outcome}`));
-    if (onSaved && navigation.isFocused()) guard.navigateUnguarded(() => onSaved(itemId));
+    const hasNewChanges = !areValuesEqual(getChanges(), {});
+    if (onSaved && !hasNewChanges && navigation.isFocused()) {
+      guard.navigateUnguarded(() => onSaved(itemId));
+    }
   }
   const save = useSubmit(form, submitValues, getFieldName);
 
