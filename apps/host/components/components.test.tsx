@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -19,6 +20,11 @@ import { Text } from './text';
 import { TextField } from './text-field';
 
 jest.mock('@/lib/connectivity/use-is-online', () => ({ useIsOnline: jest.fn() }));
+
+// An icon otherwise loads its font after it mounts, and a modal animates after its test has ended.
+beforeAll(() => Ionicons.loadFont());
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function renderComponent(element: ReactElement) {
   render(
@@ -93,7 +99,7 @@ test("a select field reports the choice made in the platform's picker", async ()
   expect(onChange).toHaveBeenCalledWith('de');
 });
 
-describe("a confirmation dialog and Android's back button", () => {
+describe("Android's back button in a confirmation dialog", () => {
   function pressBackButton({ isLoading }: { isLoading: boolean }) {
     const onCancel = jest.fn();
     renderComponent(
@@ -110,16 +116,16 @@ describe("a confirmation dialog and Android's back button", () => {
     return onCancel;
   }
 
-  test('it cancels', () => {
+  test('cancels', () => {
     expect(pressBackButton({ isLoading: false })).toHaveBeenCalledTimes(1);
   });
 
-  test('it does nothing while the action runs', () => {
+  test('does nothing while the action runs', () => {
     expect(pressBackButton({ isLoading: true })).not.toHaveBeenCalled();
   });
 });
 
-describe('a picture that fails to load offline', () => {
+describe('a RemoteImage that fails to load offline', () => {
   const source = { uri: 'https://example.com/photo.jpg' };
 
   beforeEach(() => {
@@ -128,7 +134,7 @@ describe('a picture that fails to load offline', () => {
     fireEvent(screen.UNSAFE_getByType(Image), 'error', { error: 'No connection' });
   });
 
-  test('gets the placeholder', () => {
+  test('shows the placeholder', () => {
     expect(screen.UNSAFE_queryAllByType(Landscape)).toHaveLength(1);
   });
 

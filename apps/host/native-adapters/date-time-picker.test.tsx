@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
@@ -14,26 +15,31 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// An icon otherwise loads its font after it mounts, and a modal animates after its test has ended.
+beforeAll(() => Ionicons.loadFont());
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const getAndroidDialog = () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
 
 const iosDriver = {
   getShownProps: () => screen.UNSAFE_getByType(NativeDateTimePicker).props,
-  async choose(date: Date) {
+  async selectDate(date: Date) {
     fireEvent(screen.UNSAFE_getByType(NativeDateTimePicker), 'valueChange', {}, date);
     await userEvent.press(screen.getByRole('button', { name: 'Done' }));
   },
-  dismiss: () => userEvent.press(screen.getByRole('button', { name: 'Close' })),
+  dismissPicker: () => userEvent.press(screen.getByRole('button', { name: 'Close' })),
 };
 
 const androidDriver = {
   getShownProps: getAndroidDialog,
-  async choose(date: Date) {
+  async selectDate(date: Date) {
     for (const mode of ['date', 'time']) {
       expect(getAndroidDialog().mode).toBe(mode);
       getAndroidDialog().onValueChange!({} as never, date);
     }
   },
-  dismiss: async () => getAndroidDialog().onDismiss!(),
+  dismissPicker: async () => getAndroidDialog().onDismiss!(),
 };
 
 const driver = Platform.OS === 'ios' ? iosDriver : androidDriver;
@@ -56,7 +62,7 @@ test("shows the wall-clock time whatever the phone's time zone is", () => {
 test('returns a time that a clock change skips, unaltered', async () => {
   const { onConfirm } = openPicker();
 
-  await driver.choose(new Date('2027-03-28T02:30:00Z'));
+  await driver.selectDate(new Date('2027-03-28T02:30:00Z'));
 
   expect(onConfirm).toHaveBeenCalledWith('2027-03-28T02:30');
 });
@@ -64,7 +70,7 @@ test('returns a time that a clock change skips, unaltered', async () => {
 test('cancels when it is dismissed', async () => {
   const { onCancel } = openPicker();
 
-  await driver.dismiss();
+  await driver.dismissPicker();
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });

@@ -38,7 +38,7 @@ describe('Sign-in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(credentials.email);
   });
 
-  test('points out a malformed address without a request', async () => {
+  test('refuses a malformed address without a request', async () => {
     const { network } = await renderApp();
 
     await submitSignIn({ email: 'mara.example.com', password: 'a-password' });
@@ -118,11 +118,11 @@ describe('Create account', () => {
 describe('Reset password', () => {
   async function requestResetCode() {
     const host = await signUpHost();
-    await renderApp();
+    const { network } = await renderApp();
     fireEvent.changeText(await screen.findByLabelText('E-mail'), host.credentials.email);
     await pressButton('Forgot password?');
     await pressButton('Send code');
-    return host.waitForResetMail();
+    return { network, code: (await host.waitForResetMail()).code };
   }
 
   async function submitCode(code: string) {
@@ -149,10 +149,11 @@ describe('Reset password', () => {
   });
 
   test('can send a new code', async () => {
-    await requestResetCode();
+    const { network } = await requestResetCode();
 
     await pressButton('Send a new code');
 
     expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+    expect(network.requests.filter((request) => request.endsWith('-reset'))).toHaveLength(2);
   });
 });

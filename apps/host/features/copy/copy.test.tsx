@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { cancelDialog } from '@/test-support/cancel-dialog';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { buildErrorResponse } from '@/test-support/test-network';
@@ -47,6 +48,12 @@ test('offers neither Wi-Fi, occasions nor empty sections', async () => {
   expect(screen.getByText('Wi-Fi and occasions are never copied')).toBeOnTheScreen();
 });
 
+test('says what becomes of Wi-Fi details in a copied text', async () => {
+  await openCopy();
+
+  expect(await screen.findByText(/Wi-Fi name or password in a text becomes “…”/)).toBeOnTheScreen();
+});
+
 test('selects a whole group at once', async () => {
   await source.createSection({ body: 'Park in the lane.' });
   await source.createPlace();
@@ -59,13 +66,15 @@ test('selects a whole group at once', async () => {
 });
 
 describe('when the target already has the section', () => {
+  let app: Awaited<ReturnType<typeof openCopy>>;
+
   beforeEach(async () => {
     await target.updateSection('rules', { items: ['No pets'] });
-    await openCopy();
+    app = await openCopy();
     await selectItem(/House rules/);
   });
 
-  test('points that out in the list', () => {
+  test('marks it as a replacement in the list', () => {
     expect(screen.getByRole('checkbox')).toHaveTextContent(/Replaces the one already here/);
   });
 
@@ -79,8 +88,10 @@ describe('when the target already has the section', () => {
 
   test('keeps it when the confirmation is cancelled', async () => {
     await pressButton('Copy 1 item');
-    await pressButton('Cancel');
+    await cancelDialog();
 
+    // The first request is the one that the server answers with the need for a confirmation.
+    expect(app.network.requests.filter((request) => request.endsWith('/copy'))).toHaveLength(1);
     expect((await target.getSection('rules')).items).toEqual(['No pets']);
   });
 });

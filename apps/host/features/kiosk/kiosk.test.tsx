@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { cancelDialog } from '@/test-support/cancel-dialog';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { APP_API_URL, buildErrorResponse, SERVER_URL } from '@/test-support/test-network';
@@ -37,7 +38,7 @@ describe('pairing', () => {
     expect(await screen.findByRole('heading', { name: 'Bedroom TV' })).toBeOnTheScreen();
   });
 
-  test('spends no attempt on an incomplete code', async () => {
+  test('sends no request for an incomplete code', async () => {
     const app = await openKiosk();
 
     await submitCode('K7M');
@@ -78,9 +79,9 @@ describe('pairing', () => {
 
   test('says how long to wait after too many attempts', async () => {
     const app = await openKiosk();
-    const refusal = buildErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '240' } });
+    const response = buildErrorResponse(429, 'rate_limited', { headers: { 'Retry-After': '240' } });
     app.network.intercept(async (request, forward) =>
-      request.method === 'PUT' ? refusal : forward(),
+      request.method === 'PUT' ? response : forward(),
     );
 
     await submitCode('K7MP4X');
@@ -123,11 +124,12 @@ describe('a paired kiosk', () => {
   });
 
   test('stays paired when the confirmation is cancelled', async () => {
-    await openKiosk();
+    const { network } = await openKiosk();
     await pressButton('Unpair');
 
-    await pressButton('Cancel');
+    await cancelDialog();
 
+    expect(network.requests).not.toContainEqual(expect.stringMatching(/^DELETE/));
     expect((await property.getGuide()).kiosk).not.toBeNull();
   });
 

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test-support/enter-text';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -21,11 +23,6 @@ async function openNewOccasion() {
 async function pickTime(field: 'Start' | 'End', wallClock: string) {
   await pressButton(new RegExp(`^${field} `));
   fireEvent.changeText(await screen.findByLabelText(`${field} (Berlin time) picker`), wallClock);
-}
-
-async function saveWithTitle(title: string) {
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await pressButton('Save');
 }
 
 test('explains a start that the clock change skips', async () => {
@@ -56,8 +53,9 @@ test('refuses an end that is not after the start', async () => {
   const property = await openNewOccasion();
   await pickTime('Start', '2031-05-01T12:00');
   await pickTime('End', '2031-05-01T12:00');
+  await enterText('Title', 'Happy birthday!');
 
-  await saveWithTitle('Happy birthday!');
+  await pressButton('Save');
 
   expect(await screen.findByText('The end must be after the start.')).toBeVisible();
   expect((await property.getGuide()).occasions).toEqual([]);
@@ -69,13 +67,12 @@ test('moves the end with the start', async () => {
   await pickTime('End', '2031-05-01T15:00');
 
   await pickTime('Start', '2031-06-01T18:00');
-  await saveWithTitle('Happy birthday!');
+  await enterText('Title', 'Happy birthday!');
+  await saveEditor();
 
-  await waitFor(async () =>
-    expect((await property.getGuide()).occasions).toMatchObject([
-      { startAt: '2031-06-01T16:00:00Z', endAt: '2031-06-01T19:00:00Z' },
-    ]),
-  );
+  expect((await property.getGuide()).occasions).toMatchObject([
+    { startAt: '2031-06-01T16:00:00Z', endAt: '2031-06-01T19:00:00Z' },
+  ]);
 });
 
 test('keeps an end that was too early when the start is corrected', async () => {
@@ -84,13 +81,12 @@ test('keeps an end that was too early when the start is corrected', async () => 
   await pickTime('End', '2031-05-01T15:00');
 
   await pickTime('Start', '2031-05-01T12:00');
-  await saveWithTitle('Happy birthday!');
+  await enterText('Title', 'Happy birthday!');
+  await saveEditor();
 
-  await waitFor(async () =>
-    expect((await property.getGuide()).occasions).toMatchObject([
-      { startAt: '2031-05-01T10:00:00Z', endAt: '2031-05-01T13:00:00Z' },
-    ]),
-  );
+  expect((await property.getGuide()).occasions).toMatchObject([
+    { startAt: '2031-05-01T10:00:00Z', endAt: '2031-05-01T13:00:00Z' },
+  ]);
 });
 
 test('an occasion that another phone deleted is created again with all of its text', async () => {
@@ -105,13 +101,12 @@ test('an occasion that another phone deleted is created again with all of its te
   });
   await act(() => app.services.guideCache.refreshGuide(property.id));
 
-  await saveWithTitle('Happy birthday, Sam!');
+  await enterText('Title', 'Happy birthday, Sam!');
+  await saveEditor();
 
-  await waitFor(async () =>
-    expect((await property.getGuide()).occasions).toMatchObject([
-      { title: 'Happy birthday, Sam!', message: 'Cake is in the fridge.' },
-    ]),
-  );
+  expect((await property.getGuide()).occasions).toMatchObject([
+    { title: 'Happy birthday, Sam!', message: 'Cake is in the fridge.' },
+  ]);
 });
 
 test('replaces an unedited template without a confirmation', async () => {
@@ -120,10 +115,10 @@ test('replaces an unedited template without a confirmation', async () => {
 
   await pressButton('Honeymoon');
 
-  expect(screen.getByLabelText('Title')).not.toHaveDisplayValue(/birthday/i);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Congratulations, [names]!');
 });
 
-test('names the occasion that wins an overlap', async () => {
+test('names the overlapping occasion that the TV shows instead', async () => {
   const host = await signUpHost();
   const property = await host.createProperty();
   const endAt = getFutureInstant(3);

@@ -10,10 +10,10 @@ jest.mock('expo-image-manipulator', () => ({
 
 const CAMERA_PHOTO = { uri: 'file:///photo.heic', mimeType: 'image/heic' };
 
-/** Mocks a decoded image whose JPEG fits the limit only at `fittingQuality` or below. */
-function mockImage({ width = 4000, height = 3000, fittingQuality = 1 }) {
+/** Mocks a decoded image whose JPEG fits the limit only at `maxQuality` or below. */
+function mockImage({ width = 4000, height = 3000, maxQuality = 1 }) {
   const saveAsync = async ({ compress }) => {
-    const byteCount = LIMITS.maxPhotoBytes + (compress <= fittingQuality ? 0 : 1);
+    const byteCount = LIMITS.maxPhotoBytes + (compress <= maxQuality ? 0 : 1);
     return { uri: `quality-${compress}.jpg`, base64: Buffer.alloc(byteCount).toString('base64') };
   };
   const context = {
@@ -34,19 +34,19 @@ test('resizes a portrait photo by its height', async () => {
 });
 
 test('keeps the highest quality that fits', async () => {
-  mockImage({ fittingQuality: 0.6 });
+  mockImage({ maxQuality: 0.6 });
 
   expect(await downscalePhoto(CAMERA_PHOTO)).toBe('quality-0.55.jpg');
 });
 
 test('steps the quality down to 0.2', async () => {
-  mockImage({ fittingQuality: 0.2 });
+  mockImage({ maxQuality: 0.2 });
 
   expect(await downscalePhoto(CAMERA_PHOTO)).toBe('quality-0.2.jpg');
 });
 
 test('refuses a photo that does not fit at quality 0.2', async () => {
-  mockImage({ fittingQuality: 0.1 });
+  mockImage({ maxQuality: 0.1 });
 
   await expect(downscalePhoto(CAMERA_PHOTO)).rejects.toThrow(PhotoTooLargeError);
 });

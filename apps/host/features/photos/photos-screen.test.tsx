@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
 
 import { getSamplePicturePath } from '../../../../dev/api-driver';
 import { downscalePhoto } from './downscale-photo';
@@ -87,13 +88,11 @@ test('saves the caption and the role of a photo', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Caption'), 'The kitchen');
   await userEvent.press(screen.getByRole('radio', { name: /Welcome photo/ }));
-  await pressButton('Save');
+  await saveEditor();
 
-  await waitFor(async () =>
-    expect((await property.getGuide()).photos).toMatchObject([
-      { caption: 'The kitchen', role: 'welcome' },
-    ]),
-  );
+  expect((await property.getGuide()).photos).toMatchObject([
+    { caption: 'The kitchen', role: 'welcome' },
+  ]);
 });
 
 test('deletes a photo after a confirmation', async () => {

@@ -4,6 +4,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
 import { buildErrorResponse } from '@/test-support/test-network';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -36,7 +37,7 @@ function selectFilter(label: string) {
 }
 
 describe('list', () => {
-  test('invites the host to add the first place', async () => {
+  test('has an empty state without places', async () => {
     await openList();
 
     expect(screen.getByText('Share your favourite places')).toBeOnTheScreen();
@@ -118,11 +119,9 @@ describe('editor', () => {
     await pressButton('Edit name and location');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Our café');
 
-    await pressText('Save');
+    await saveEditor();
 
-    await waitFor(async () =>
-      expect(await listPlaces()).toMatchObject([{ name: 'Our café', lat: 37.1019876 }]),
-    );
+    expect(await listPlaces()).toMatchObject([{ name: 'Our café', lat: 37.1019876 }]);
   });
 
   test("gives the place one of the host's photos", async () => {
@@ -132,9 +131,9 @@ describe('editor', () => {
     await pressButton(/^Your own photo/);
     await userEvent.press(await screen.findByRole('radio', { name: 'Terrace' }));
 
-    await pressText('Save');
+    await saveEditor();
 
-    await waitFor(async () => expect(await listPlaces()).toMatchObject([{ photoId }]));
+    expect(await listPlaces()).toMatchObject([{ photoId }]);
   });
 
   test('deletes the place after a confirmation', async () => {
@@ -170,13 +169,21 @@ describe('"Refresh details"', () => {
     expect(screen.queryByText('Refresh details')).toBeNull();
   });
 
-  test('updates the card after 30 days and keeps a note that is being typed', async () => {
+  test('updates the card after 30 days', async () => {
+    await openEditorAfter(31, CAFE);
+
+    await pressText('Refresh details');
+
+    expect(await screen.findByText(/^4\.5 \(167\)/)).toBeOnTheScreen();
+  });
+
+  test('keeps a note that is being typed', async () => {
     await openEditorAfter(31, CAFE);
     fireEvent.changeText(screen.getByLabelText('Your note (optional)'), 'Sit outside.');
 
     await pressText('Refresh details');
 
-    expect(await screen.findByText(/^4\.5 \(167\)/)).toBeOnTheScreen();
+    await screen.findByText(/^4\.5 \(167\)/);
     expect(screen.getByLabelText('Your note (optional)')).toHaveDisplayValue('Sit outside.');
   });
 

@@ -63,8 +63,8 @@ describe('with 200 properties', () => {
   let host: Awaited<ReturnType<typeof signUpHost>>;
   beforeAll(async () => {
     host = await signUpHost();
-    for (let number = 1; number <= 200; number += 1) {
-      await host.createProperty({ name: `Flat ${number}` });
+    for (let flatNumber = 1; flatNumber <= 200; flatNumber += 1) {
+      await host.createProperty({ name: `Flat ${flatNumber}` });
     }
   });
 

@@ -25,7 +25,7 @@ test('requires a title', async () => {
   await pressButton('Add a section');
   await pressButton('Save');
 
-  expect(await screen.findByRole('alert')).toBeVisible();
+  expect(await screen.findByRole('alert')).toHaveTextContent("This can't be empty.");
 });
 
 test('updates a new section when it is saved a second time', async () => {
@@ -35,11 +35,9 @@ test('updates a new section when it is saved a second time', async () => {
   await saveEditor();
 
   await enterText('Message', 'Open all day.');
-  await pressButton('Save');
+  await saveEditor();
 
-  await waitFor(async () =>
-    expect(await getCustomSections()).toMatchObject([{ title: 'Pool', body: 'Open all day.' }]),
-  );
+  expect(await getCustomSections()).toMatchObject([{ title: 'Pool', body: 'Open all day.' }]);
 });
 
 test('reorders the sections', async () => {

@@ -7,6 +7,7 @@ import { renderApp, signUpHost } from '@/test-support/render-app';
 jest.mock('@/features/account/account-screen', () => ({ AccountScreen: jest.fn() }));
 
 test('Retry leaves a screen that cannot render, without a new sign-in', async () => {
+  // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   jest.mocked(AccountScreen).mockImplementation(() => {
     throw new Error('Render failed');

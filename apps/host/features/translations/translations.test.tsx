@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
+import { saveEditor } from '@/test-support/save-editor';
 import { buildErrorResponse, interceptOnce, TestNetwork } from '@/test-support/test-network';
 
 const GERMAN_BODY = 'Bitte reist bis 10:00 Uhr ab.';
@@ -16,10 +17,10 @@ async function createSection(kind: SectionKind, values: SectionUpdate) {
   function openRoute(path = `sections/${id}`, network?: TestNetwork) {
     return renderApp({ host, network, route: `/properties/${property.id}/${path}` });
   }
-  async function getGerman() {
+  async function getGermanTranslation() {
     return (await property.getSection(kind)).translations.de;
   }
-  return { property, id, openRoute, getGerman };
+  return { property, id, openRoute, getGermanTranslation };
 }
 
 /** Writes a German text by hand, and then changes the source to `newBody`. */
@@ -122,7 +123,7 @@ describe('after the source of a manual text changed', () => {
     expect(await screen.findByText(/guests see the original until you decide/)).toBeVisible();
   });
 
-  test('points out a different number of rules', async () => {
+  test('reports a different number of rules', async () => {
     const { property, id, openRoute } = await createSection('rules', { items: ['One', 'Two'] });
     await property.setTranslation(id, 'de', { items: ['Eins', 'Zwei'] });
     await property.updateSection('rules', { items: ['One', 'Two', 'Three'] });
@@ -133,13 +134,14 @@ describe('after the source of a manual text changed', () => {
   });
 
   test('"Keep mine" clears the flags and keeps the text', async () => {
-    const { openRoute, getGerman } = await createSourceChangedSection('Please leave by 11:00.');
+    const { openRoute, getGermanTranslation } =
+      await createSourceChangedSection('Please leave by 11:00.');
     await openRoute();
 
     await pressButton('Keep mine');
 
     await waitFor(async () =>
-      expect(await getGerman()).toMatchObject({
+      expect(await getGermanTranslation()).toMatchObject({
         state: 'manual',
         body: GERMAN_BODY,
         isSourceChanged: false,
@@ -172,15 +174,15 @@ describe('translation editor', () => {
 
   test('saves the title, the body and each rule as a manual text', async () => {
     const source = { title: 'Rules', body: 'Please note', items: ['One', 'Two'] };
-    const { getGerman } = await openGermanEditor('rules', source);
+    const { getGermanTranslation } = await openGermanEditor('rules', source);
 
     fireEvent.changeText(screen.getByLabelText('Title'), 'Regeln');
     fireEvent.changeText(screen.getByLabelText('Text'), 'Bitte beachten');
     fireEvent.changeText(screen.getByLabelText('Rule 2'), 'Zwei');
-    await pressButton('Save');
+    await saveEditor();
 
     await screen.findByRole('tab', { name: /German: Your text/ });
-    expect(await getGerman()).toMatchObject({
+    expect(await getGermanTranslation()).toMatchObject({
       state: 'manual',
       title: 'Regeln',
       body: 'Bitte beachten',
@@ -194,7 +196,7 @@ describe('translation editor', () => {
     fireEvent.changeText(screen.getByLabelText('Rule 1'), '');
     await pressButton('Save');
 
-    expect(await screen.findByRole('alert')).toBeVisible();
+    expect(await screen.findByRole('alert')).toHaveTextContent("This can't be empty.");
   });
 
   test('previews the typed text in its language', async () => {

@@ -8,6 +8,8 @@ function createTestFormatter(localeTag: string, options: Partial<FormatterOption
   return createFormatter({ t, localeTag, uses24HourClock: null, usesMiles: false, ...options });
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['2027-05-01T11:59:01Z', 'just now'],
   ['2027-05-01T11:59:00Z', '1 minute ago'],
@@ -29,7 +31,7 @@ test('a time is written in the given time zone', () => {
 test("a time is written in a zone that the phone's system lacks", () => {
   const { formatTime } = createTestFormatter('en-GB');
   const { DateTimeFormat } = Intl;
-  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce((locale, options) => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
     if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid time zone');
     return new DateTimeFormat(locale, options);
   });
@@ -51,7 +53,7 @@ test.each([
   ['2027-12-31T18:00:00Z', 'Fr., 31. Dez., 18:00'],
   ['2028-01-01T18:00:00Z', 'Sa., 1. Jan. 2028, 18:00'],
 ])('in 2027, the date and time %s is "%s"', (instant, expected) => {
-  jest.spyOn(Date, 'now').mockReturnValueOnce(NOW_MS);
+  jest.spyOn(Date, 'now').mockReturnValue(NOW_MS);
 
   expect(createTestFormatter('de-DE').formatDateTime(instant, 'UTC')).toBe(expected);
 });

@@ -21,27 +21,35 @@ function interceptStream(respond) {
   return network;
 }
 
+/** The refetch that follows the stream's first connection could deliver the first change. */
+async function createFirstPlace(property) {
+  await property.createPlace();
+  await screen.findByText('1 place');
+}
+
 afterEach(() => focusManager.setFocused(undefined));
 
 test('a change from another phone appears without a refresh', async () => {
   const { property } = await renderDashboard();
+  await createFirstPlace(property);
 
   await property.createPlace();
 
-  expect(await screen.findByText('1 place')).toBeOnTheScreen();
+  expect(await screen.findByText('2 places')).toBeOnTheScreen();
 });
 
 test('changes still arrive while a proxy drops the stream', async () => {
   const { property } = await renderDashboard(
     interceptStream(async () => new Response('Bad Gateway', { status: 502 })),
   );
+  await createFirstPlace(property);
 
   await property.createPlace();
 
-  expect(await screen.findByText('1 place')).toBeOnTheScreen();
+  expect(await screen.findByText('2 places')).toBeOnTheScreen();
 });
 
-test('returning from the background opens a new stream and catches up', async () => {
+test('returning from the background opens a new stream and fetches the missed changes', async () => {
   const { property, countStreams } = await renderDashboard();
   await waitFor(() => expect(countStreams()).toBe(1));
   act(() => focusManager.setFocused(false));
@@ -54,11 +62,11 @@ test('returning from the background opens a new stream and catches up', async ()
 });
 
 test('a 401 on the stream returns to Sign-in', async () => {
-  let answerStream;
-  const streamResponse = new Promise((resolve) => (answerStream = resolve));
+  let resolveStreamResponse;
+  const streamResponse = new Promise((resolve) => (resolveStreamResponse = resolve));
   await renderDashboard(interceptStream(() => streamResponse));
 
-  answerStream(buildErrorResponse(401, 'invalid_token'));
+  resolveStreamResponse(buildErrorResponse(401, 'invalid_token'));
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ const SWEDISH = { languageCode: 'sv', regionCode: 'SE' };
 const SWISS_GERMAN = { languageCode: 'de', regionCode: 'CH' };
 const BRAZILIAN = { languageCode: 'pt', regionCode: 'BR' };
 
+afterEach(() => jest.restoreAllMocks());
+
 test('the first supported language of the phone is used', () => {
   expect(findSupportedLanguage([SWEDISH, SWISS_GERMAN, BRAZILIAN])).toBe('de');
 });
@@ -47,5 +49,4 @@ test('plurals work on an engine without Intl.PluralRules', () => {
     // French, unlike i18next's fallback rule, uses the singular for zero.
     expect(t('duration.minutes', { count: 0 })).toBe('0 minute');
   });
-  jest.restoreAllMocks();
 });
