@@ -90,7 +90,9 @@ class PhotonPlaceProvider:
         headers = {}
         if accept_language and accept_language.isascii():
             headers["Accept-Language"] = accept_language
-        features = await self._search(httpx.QueryParams(q=query, layer=CITY_LAYERS), headers)
+        features = await self._fetch_features(
+            httpx.QueryParams(q=query, layer=CITY_LAYERS), headers
+        )
         return [
             ProviderCity(
                 name=feature.properties.name,
@@ -126,10 +128,12 @@ class PhotonPlaceProvider:
 
     async def _search_places(self, params: httpx.QueryParams) -> list[ProviderPlace]:
         # Without Accept-Language, Photon returns the local name, which is the one on the door.
-        features = await self._search(params, headers={})
+        features = await self._fetch_features(params, headers={})
         return [place for feature in features if (place := _parse_place(feature))]
 
-    async def _search(self, params: httpx.QueryParams, headers: dict[str, str]) -> list[_Feature]:
+    async def _fetch_features(
+        self, params: httpx.QueryParams, headers: dict[str, str]
+    ) -> list[_Feature]:
         try:
             response = await self._client.get(
                 self._url,

@@ -99,10 +99,10 @@ def test_replayed_create_gives_one_record_and_one_increment(host, property_path)
 
 
 def test_replay_that_overtakes_the_original_is_applied_once(host, property_path):
-    def save():
+    def rename_property():
         return read_json(host.patch(property_path, json={"name": "Casa"}, headers=KEY_HEADER))
 
-    run_concurrently(*[save] * 4)
+    run_concurrently(*[rename_property] * 4)
 
     assert get_content_version(host, property_path) == 2
 

@@ -32,7 +32,7 @@ def origin_path(origin_id):
 
 @pytest.fixture
 def post_copy(host, property_path, origin_id):
-    def post(sections=(), places=(), **fields):
+    def send_request(sections=(), places=(), **fields):
         request = {
             "sourcePropertyId": origin_id,
             "sectionIds": [section["id"] for section in sections],
@@ -40,7 +40,7 @@ def post_copy(host, property_path, origin_id):
         }
         return host.post(f"{property_path}/copy", json=request | fields)
 
-    return post
+    return send_request
 
 
 def test_chosen_sections_are_copied_in_their_order(host, origin_path, post_copy):

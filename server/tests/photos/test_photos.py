@@ -9,6 +9,7 @@ from porchlight.limits import MAX_PHOTOS_PER_PROPERTY
 from porchlight.photos.models import PhotoImageModel
 from tests.support.api import create_property, get_property_path, read_error
 from tests.support.content import (
+    PAST,
     add_item,
     encode_jpeg,
     list_field_errors,
@@ -16,8 +17,6 @@ from tests.support.content import (
     post_photo,
     post_place,
 )
-
-PAST = {"startAt": "2020-05-01T10:00:00Z", "endAt": "2020-05-01T22:00:00Z"}
 
 
 @pytest.fixture

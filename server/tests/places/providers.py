@@ -38,19 +38,19 @@ class StubPlaceProvider:
     is_failing: bool = False
 
     async def search_cities(self, query, accept_language):
-        return self._respond(self.cities)
+        return self._return_or_raise(self.cities)
 
     async def search_places(self, query, center):
-        return self._respond(self.places)
+        return self._return_or_raise(self.places)
 
     async def get_place_details(self, provider_place_id, name, coordinates):
         places = {(place.provider_place_id, place.name): place for place in self.places}
-        return self._respond(places.get((provider_place_id, name)))
+        return self._return_or_raise(places.get((provider_place_id, name)))
 
     async def get_place_photo(self, photo_ref):
-        return self._respond(self.photos.get(photo_ref))
+        return self._return_or_raise(self.photos.get(photo_ref))
 
-    def _respond(self, result):
+    def _return_or_raise(self, result):
         if self.is_failing:
             raise PlaceProviderError("unreachable")
         return result

@@ -1,15 +1,23 @@
 """No input gives a 500. Each example is a valid request with a few fields replaced."""
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import assume, given, settings
 from hypothesis import strategies as st
 
-from tests.support.api import get_property_path, pair_kiosk, sign_up
+from tests.support.api import (
+    find_section,
+    get_property_path,
+    get_section_path,
+    pair_kiosk,
+    read_json,
+    sign_up,
+)
 from tests.support.full_guide import create_full_guide
 from tests.support.operations import OPERATIONS, build_example, resolve_schema
 from tests.support.shared_app import create_shared_client
 
 INPUT_OPERATIONS = [operation for operation in OPERATIONS if operation.input_schema["properties"]]
+OPERATION_BY_ID = {str(operation): operation for operation in OPERATIONS}
 
 UNUSUAL_TEXTS = [
     "",
@@ -103,6 +111,73 @@ def test_no_field_value_gives_a_server_error(client, host, operation):
         assert response.status_code < 500
 
     send_request()
+
+
+@pytest.mark.parametrize(
+    ("kind", "field"),
+    [("wifi", "wifiSsid"), ("wifi", "wifiPassword"), ("wifi", "showQr"), ("rules", "items")],
+)
+def test_field_of_a_built_in_section_is_stored_or_refused(client, host, kind, field):
+    operation = OPERATION_BY_ID["updateSection"]
+    path = get_section_path(create_full_guide(host), kind)
+    status_codes = set()
+
+    @settings(max_examples=60)
+    @given(build_strategy(operation.input_schema["properties"][field]) | wrong_types)
+    def send_request(value):
+        response = operation.send(client, path, host.headers, {field: value})
+        status_codes.add(response.status_code)
+
+    send_request()
+
+    assert status_codes == {200, 422}
+
+
+def test_any_copy_request_is_applied_or_refused(client, host):
+    operation = OPERATION_BY_ID["copyContent"]
+    origin = create_full_guide(host)
+    path = operation.build_path(create_full_guide(host))
+    request = {
+        "sourcePropertyId": origin["property"]["id"],
+        "sectionIds": [section["id"] for section in origin["sections"]],
+        "placeIds": [place["id"] for place in origin["places"]],
+        "replaceExisting": True,
+    }
+    status_codes = set()
+
+    @settings(max_examples=60)
+    @given(build_replacements(operation.input_schema))
+    def send_request(fields):
+        status_codes.add(operation.send(client, path, host.headers, request | fields).status_code)
+
+    send_request()
+
+    assert 200 in status_codes
+    assert max(status_codes) < 500
+
+
+def test_any_stored_wifi_password_can_be_redacted(client, host):
+    operation = OPERATION_BY_ID["updateSection"]
+    origin = create_full_guide(host)
+    copy_path = f"{get_property_path(create_full_guide(host))}/copy"
+    request = {
+        "sourcePropertyId": origin["property"]["id"],
+        "sectionIds": [find_section(origin, "wifi")["id"]],
+        "replaceExisting": True,
+    }
+
+    @settings(max_examples=30)
+    @given(texts)
+    def copy_wifi_note(password):
+        fields = {"wifiPassword": password, "body": f"Password: {password}"}
+        response = operation.send(client, get_section_path(origin, "wifi"), host.headers, fields)
+        assume(response.is_success and password.strip())
+
+        guide = read_json(host.post(copy_path, json=request))
+
+        assert "…" in find_section(guide, "wifi")["body"]
+
+    copy_wifi_note()
 
 
 @pytest.mark.parametrize(

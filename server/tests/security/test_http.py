@@ -73,10 +73,10 @@ def test_body_without_the_json_content_type_names_the_cause(host, property_path)
 
 
 def test_unexpected_error_does_not_reveal_its_message(app, host, property_path, monkeypatch):
-    def fail(*_arguments):
+    def raise_error(*_arguments):
         raise ValueError("sardinha")
 
-    monkeypatch.setattr(guides_router, "load_host_guide", fail)
+    monkeypatch.setattr(guides_router, "load_host_guide", raise_error)
 
     response = TestClient(app, raise_server_exceptions=False).get(
         property_path, headers=host.headers

@@ -10,6 +10,7 @@ from tests.support.api import find_section
 from tests.support.waiting import wait_until
 
 COLLECTIONS = ("sections", "places", "photos", "occasions")
+PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
 
 
 def encode_jpeg(image=None, **options):

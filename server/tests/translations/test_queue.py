@@ -5,11 +5,9 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-import time_machine
 from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
-from porchlight.clock import get_current_time
 from porchlight.translations.engine import TranslationResult
 from porchlight.translations.models import TranslationModel
 from porchlight.translations.queue import (
@@ -38,12 +36,6 @@ SECOND = timedelta(seconds=1)
 @pytest.fixture
 def client(app):
     return TestClient(app)
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(get_current_time(), tick=False) as traveller:
-        yield traveller
 
 
 @pytest.fixture

@@ -25,10 +25,10 @@ def _short_backoff(monkeypatch):
 
 
 def raise_error(error):
-    def transform(_text, _target_lang):
+    def transform_text(_text, _target_lang):
         raise error
 
-    return transform
+    return transform_text
 
 
 def translate_checkout(host, property_path, body="Lock up"):
