@@ -3,6 +3,8 @@ import { expect, test } from './support/fixtures';
 import { pickDateTime } from './support/scenarios';
 
 const MINUTE_MS = 60_000;
+/** How long after its time an occasion may still appear or leave. */
+const MAX_DELAY_MS = 5000;
 
 // The TV follows the server's clock, so this test runs in real time: two to three minutes.
 test('acceptance check 8: a birthday appears at its start and is gone after its end', async ({
@@ -29,9 +31,9 @@ test('acceptance check 8: a birthday appears at its start and is gone after its 
   await expect(phone.getByText('Upcoming')).toBeVisible();
   await tv.waitUntilSynced(property);
   await expect(greeting).toBeHidden();
-  await expect(greeting).toBeVisible({ timeout: 2 * MINUTE_MS });
+  await expect(greeting).toBeVisible({ timeout: startMs + MAX_DELAY_MS - Date.now() });
   expect(Date.now()).toBeGreaterThanOrEqual(startMs - 1000);
-  await expect(greeting).toBeHidden({ timeout: MINUTE_MS + 10_000 });
+  await expect(greeting).toBeHidden({ timeout: endMs + MAX_DELAY_MS - Date.now() });
   expect(Date.now()).toBeGreaterThanOrEqual(endMs - 1000);
   await expect(tv.page.getByText('Welcome to Lagos')).toBeVisible();
 });

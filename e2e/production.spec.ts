@@ -11,6 +11,8 @@ import {
 } from '../dev/processes/production-services';
 import { test as base, expect } from './support/fixtures';
 
+const CONTROL_PATH = '/dev/mail?email=mara@example.com';
+
 const test = base.extend<{ mailMessages: string[] }>({
   mailMessages: async ({}, provide) => provide([]),
 
@@ -86,5 +88,9 @@ test('production has neither the demo login nor the control routes', async ({ se
   await expect(HostDriver.signIn(server.url, DEMO_CREDENTIALS)).rejects.toMatchObject({
     code: 'invalid_credentials',
   });
-  expect((await fetch(`${server.url}/dev/notifications`)).status).toBe(404);
+  expect((await fetch(`${server.url}${CONTROL_PATH}`)).status).toBe(404);
+});
+
+base('the dev server has the control route that production lacks', async ({ server }) => {
+  expect((await fetch(`${server.url}${CONTROL_PATH}`)).status).toBe(200);
 });
