@@ -67,3 +67,6 @@ class GuideItemModel(Base):
     property_id: Mapped[UUID] = mapped_column(
         ForeignKey("properties.id", ondelete="CASCADE"), index=True, sort_order=-1
     )
+    # Kiosks download an item again only when this changes, so every write must set it. SQLAlchemy
+    # does that for its statements, but not for raw SQL or a foreign key's ON DELETE SET NULL.
+    updated_at: Mapped[ModificationTime]

@@ -8,9 +8,11 @@ from porchlight.database import Database
 from porchlight.errors import ApiError, ErrorCode, NotFoundError
 from porchlight.guides.items import count_items, get_item, require_unused_id
 from porchlight.limits import MAX_PHOTOS_PER_PROPERTY
+from porchlight.occasions.models import OccasionModel
 from porchlight.photos.images import ImageTooLargeError, SanitizedImage, sanitize_jpeg
 from porchlight.photos.models import PhotoImageModel, PhotoModel
 from porchlight.photos.schemas import PhotoCreate, PhotoRole, PhotoUpdate
+from porchlight.places.models import PlaceModel
 from porchlight.properties.models import PropertyModel
 
 
@@ -55,8 +57,12 @@ def update_photo(
 
 
 def delete_photo(session: Session, property: PropertyModel, photo_id: UUID) -> None:
-    """Foreign keys delete the image and clear the cover, place and occasion references."""
-    session.delete(get_item(session, PhotoModel, property.id, photo_id))
+    """Foreign keys delete the image and clear the cover."""
+    photo = get_item(session, PhotoModel, property.id, photo_id)
+    # The foreign keys would clear these references too, but without setting `updated_at`.
+    for model in (PlaceModel, OccasionModel):
+        session.execute(update(model).filter_by(photo_id=photo_id).values(photo_id=None))
+    session.delete(photo)
 
 
 def load_image(

@@ -1,6 +1,6 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.models import GuideItemModel, ModificationTime
+from porchlight.models import GuideItemModel
 from porchlight.sections.schemas import SectionKind
 
 
@@ -16,4 +16,3 @@ class SectionModel(GuideItemModel):
     show_qr: Mapped[bool] = mapped_column(default=True)
     visible: Mapped[bool] = mapped_column(default=True)
     order: Mapped[int]
-    updated_at: Mapped[ModificationTime]
