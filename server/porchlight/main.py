@@ -1,3 +1,4 @@
+import gc
 import sys
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager, nullcontext
@@ -34,6 +35,9 @@ from porchlight.translations.worker import TranslationWorker
 GZIP_LEVEL = 1
 # Fewer, larger batches of heartbeats leave the CPU and SQLite's write lock free for saves.
 HEARTBEAT_BATCH_INTERVAL_SECONDS = 0.05
+# At Python's default, the objects of waiting requests reach the oldest generation. Collecting that
+# one visits every open stream, and stops the process meanwhile.
+GC_ALLOCATION_THRESHOLD = 20_000
 # With this exit code, `uvicorn --workers` stops instead of restarting the worker.
 STARTUP_FAILURE_EXIT_CODE = 3
 
@@ -83,6 +87,7 @@ def create_app(
 def create_production_app() -> FastAPI:
     """The entry point for `uvicorn --factory porchlight.main:create_production_app`."""
     configure_logging()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         settings = load_production_settings()
         require_current_schema(settings.database_url)
