@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium, type Page, type Route } from '@playwright/test';
+import type { KioskGuideDelta } from '@porchlight/api-client';
 
 import { HostDriver, sendControlRequest } from '../dev/api-driver';
 import { findChromium } from '../dev/processes/chromium';
@@ -183,6 +184,20 @@ test('the TV follows a restored backup with a lower version', async ({
 
   await expect(tv.getHeading('In the backup')).toBeVisible();
   await tv.waitUntilSynced(property);
+});
+
+test('a TV downloads only the saved item, also after a reload', async ({ tv, property }) => {
+  await tv.pairWith(property);
+  await tv.waitUntilSynced(property);
+  await tv.page.reload();
+  const download = tv.page.waitForResponse(
+    (response) => response.url().endsWith('/guide/delta') && response.status() === 200,
+  );
+
+  await property.updateSection('wifi', { wifiSsid: 'CasaAzul' });
+
+  const { sections } = (await (await download).json()) as KioskGuideDelta;
+  expect(sections.map(({ item }) => item?.kind)).toEqual([undefined, 'wifi', undefined, undefined]);
 });
 
 test.describe('after a reload without a network', () => {

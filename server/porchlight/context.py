@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass, field
 from datetime import UTC
 from typing import TYPE_CHECKING
@@ -18,6 +19,8 @@ if TYPE_CHECKING:
     from porchlight.kiosks.service import Heartbeat, KioskState
     from porchlight.translations.worker import TranslationWorker
 
+MAX_CONCURRENT_GUIDE_DOWNLOADS = 4
+
 
 @dataclass
 class AppContext:
@@ -31,6 +34,9 @@ class AppContext:
     kiosk_notifier: KioskNotifier
     scheduler: BackgroundScheduler = field(
         init=False, default_factory=lambda: BackgroundScheduler(timezone=UTC)
+    )
+    download_semaphore: asyncio.Semaphore = field(
+        init=False, default_factory=lambda: asyncio.Semaphore(MAX_CONCURRENT_GUIDE_DOWNLOADS)
     )
     # Assigned by `create_app`, because their modules import this one.
     translation_worker: "TranslationWorker" = field(init=False)

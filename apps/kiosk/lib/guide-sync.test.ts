@@ -18,7 +18,7 @@ async function startSync() {
     baseUrl: 'http://127.0.0.1',
     fetch: (request) =>
       new Promise((respond) =>
-        (request.method === 'GET' ? downloads : heartbeats).push({ request, respond }),
+        (request.url.endsWith('/heartbeat') ? heartbeats : downloads).push({ request, respond }),
       ),
   });
   const sync = new GuideSync({
@@ -52,7 +52,10 @@ async function respondWith(pending: PendingRequest | undefined, response: Respon
 }
 
 const buildGuideResponse = (contentVersion: number) =>
-  Response.json({ property: { contentVersion } }, { headers: { ETag: `"${contentVersion}"` } });
+  Response.json(
+    { property: { contentVersion }, sections: [], places: [], photos: [], occasions: [] },
+    { headers: { ETag: `"${contentVersion}"` } },
+  );
 const buildHeartbeatResponse = (contentVersion: number) =>
   Response.json({ serverTime: '2027-05-03T12:00:00Z', contentVersion });
 
@@ -143,7 +146,7 @@ it('revalidates by ETag on reconnect, although the version is unchanged', async 
 
   await emitChange(1);
 
-  expect(downloads[0]!.request.headers.get('If-None-Match')).toBe('"1"');
+  expect(await downloads[0]!.request.json()).toMatchObject({ knownEtag: '"1"' });
 });
 
 it('discards a guide that arrives after it was stopped', async () => {
@@ -172,5 +175,49 @@ it('sends no ETag for another version', async () => {
 
   await emitChange(2);
 
-  expect(downloads[0]!.request.headers.has('If-None-Match')).toBe(false);
+  expect(await downloads[0]!.request.json()).toMatchObject({ knownEtag: null });
+});
+
+it('does not download one version twice at the same time', async () => {
+  const { emitChange, downloads, heartbeats } = await startSync();
+  await respondWith(heartbeats[0], buildHeartbeatResponse(1));
+
+  await emitChange(1);
+
+  expect(downloads).toHaveLength(1);
+});
+
+it('revalidates after a download that started before the stream opened', async () => {
+  const { emitChange, downloads, heartbeats } = await startSync();
+  await respondWith(heartbeats[0], buildHeartbeatResponse(1));
+  await emitChange(1);
+
+  await respondWith(downloads[0], buildGuideResponse(1));
+
+  expect(await downloads[1]!.request.json()).toMatchObject({ knownEtag: '"1"' });
+});
+
+describe('after a heartbeat that took 3 s', () => {
+  async function startSlowPolling() {
+    const context = await startSync();
+    await jest.advanceTimersByTimeAsync(3000);
+    await respondWith(context.heartbeats.pop(), buildHeartbeatResponse(1));
+    return context;
+  }
+
+  it('does not poll for 11 s', async () => {
+    const { heartbeats } = await startSlowPolling();
+
+    await jest.advanceTimersByTimeAsync(11_000);
+
+    expect(heartbeats).toHaveLength(0);
+  });
+
+  it('polls within 15 s', async () => {
+    const { heartbeats } = await startSlowPolling();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(heartbeats).toHaveLength(1);
+  });
 });

@@ -5,12 +5,19 @@ import {
   unwrapData,
 } from '@porchlight/api-client';
 
+import { fetchSnapshot } from './fetch-snapshot';
 import { type ClockCorrection, measureCorrection } from './server-clock';
 import type { GuideSnapshot } from './storage';
+
+/** Allows a whole guide on a slow link, and a wait in the queue of a server that just restarted. */
+export const REQUEST_TIMEOUT_MS = 30_000;
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 /** Short enough to show a save within 5 s without the stream. */
 const POLL_INTERVAL_MS = 4000;
+/** A slow server is polled less often, so that a polling fleet cannot keep it overloaded. */
+const POLL_INTERVAL_PER_ROUND_TRIP = 10;
+const MAX_POLL_INTERVAL_MS = 15_000;
 /** One would let a stalled download hold up the next. More would only slow each other down. */
 const MAX_CONCURRENT_DOWNLOADS = 2;
 
@@ -24,6 +31,12 @@ type GuideSyncOptions = {
   onUnauthorized: () => void;
 };
 
+function computePollDelayMs(roundTripMs: number): number {
+  const intervalMs = Math.max(POLL_INTERVAL_MS, roundTripMs * POLL_INTERVAL_PER_ROUND_TRIP);
+  // The jitter keeps TVs that lost the server together from polling in step.
+  return Math.min(intervalMs, MAX_POLL_INTERVAL_MS) * (1 - Math.random() / 4);
+}
+
 /**
  * Keeps the guide equal to the server's. Stream events trigger downloads. The heartbeat's response
  * has the version too, so while the stream is down a faster heartbeat is the polling.
@@ -33,11 +46,13 @@ export class GuideSync {
   private appliedVersion = 0;
   private requestSequence = 0;
   private acceptedSequence = 0;
-  private activeDownloadCount = 0;
+  /** The announced versions that started the downloads in flight. */
+  private readonly activeVersions = new Set<number>();
   /** The latest version that was announced while no download could start. */
   private deferredVersion: number | null = null;
   /** Set by any failure. A restored backup can change the content and keep the version. */
   private needsRevalidation = true;
+  private heartbeatDurationMs = 0;
   private isStreamOpen = false;
   private isHeartbeatInFlight = false;
   private isStopped = false;
@@ -80,29 +95,20 @@ export class GuideSync {
   }
 
   private async downloadGuide(serverVersion: number): Promise<void> {
-    if (this.activeDownloadCount >= MAX_CONCURRENT_DOWNLOADS) {
+    const { activeVersions } = this;
+    if (activeVersions.has(serverVersion) || activeVersions.size >= MAX_CONCURRENT_DOWNLOADS) {
       this.deferredVersion = serverVersion;
       return;
     }
     this.deferredVersion = null;
     const sequence = ++this.requestSequence;
-    const knownSnapshot = this.snapshot;
-    // With another version the ETag cannot match, and omitting it saves the server a query.
-    const hasSameVersion = knownSnapshot?.guide.property.contentVersion === serverVersion;
     this.needsRevalidation = false;
-    this.activeDownloadCount += 1;
+    activeVersions.add(serverVersion);
     try {
-      const { data, response } = await this.options.api.GET('/v1/kiosk/guide', {
-        headers: { 'If-None-Match': hasSameVersion ? knownSnapshot.etag : undefined },
-        // The browser's HTTP cache would outlive unpairing, with the Wi-Fi password in it.
-        cache: 'no-store',
-      });
+      const snapshot = await fetchSnapshot(this.options.api, this.snapshot, serverVersion);
       if (this.isStopped || sequence < this.acceptedSequence) return;
-      // A captive portal may answer with JSON of its own.
-      if (data && !data.property) throw new Error('GET /v1/kiosk/guide returned no property');
-      const snapshot = data ? { guide: data, etag: response.headers.get('ETag') } : knownSnapshot;
       this.acceptedSequence = sequence;
-      if (snapshot && snapshot !== this.snapshot) {
+      if (snapshot !== this.snapshot) {
         this.snapshot = snapshot;
         this.options.onSnapshot(snapshot);
       }
@@ -110,7 +116,7 @@ export class GuideSync {
       this.needsRevalidation = true;
       this.scheduleHeartbeat();
     } finally {
-      this.activeDownloadCount -= 1;
+      activeVersions.delete(serverVersion);
       if (this.deferredVersion !== null && !this.isStopped) {
         void this.downloadGuide(this.deferredVersion);
       }
@@ -131,7 +137,7 @@ export class GuideSync {
       this.options.onClockCorrection(measureCorrection(serverTime, performance.now() - sentAt));
       const hasOtherVersion = contentVersion !== this.snapshot?.guide.property.contentVersion;
       // An open stream announces every version, so its download is the one that is active.
-      const isDownloading = this.isStreamOpen && this.activeDownloadCount > 0;
+      const isDownloading = this.isStreamOpen && this.activeVersions.size > 0;
       if (this.needsRevalidation || (hasOtherVersion && !isDownloading)) {
         void this.downloadGuide(contentVersion);
       }
@@ -139,6 +145,7 @@ export class GuideSync {
       this.needsRevalidation = true;
     }
 
+    this.heartbeatDurationMs = performance.now() - sentAt;
     this.isHeartbeatInFlight = false;
     if (appliedVersion === this.appliedVersion) this.scheduleHeartbeat();
     else void this.sendHeartbeat();
@@ -148,8 +155,9 @@ export class GuideSync {
     clearTimeout(this.heartbeatTimer);
     if (this.isStopped) return;
     const isPolling = !this.isStreamOpen || this.needsRevalidation;
-    // The jitter keeps TVs that lost the server together from polling in step.
-    const delayMs = isPolling ? POLL_INTERVAL_MS * (1 - Math.random() / 4) : HEARTBEAT_INTERVAL_MS;
+    const delayMs = isPolling
+      ? computePollDelayMs(this.heartbeatDurationMs)
+      : HEARTBEAT_INTERVAL_MS;
     this.heartbeatTimer = setTimeout(() => void this.sendHeartbeat(), delayMs);
   }
 }

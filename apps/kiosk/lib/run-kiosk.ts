@@ -1,7 +1,7 @@
 import { createApiClient } from '@porchlight/api-client';
 import { listGuideImages } from '@porchlight/guide-view';
 
-import { GuideSync } from './guide-sync';
+import { GuideSync, REQUEST_TIMEOUT_MS } from './guide-sync';
 import { ImageCache } from './image-cache';
 import { useKioskStore } from './kiosk-store';
 import { pairDevice } from './pairing';
@@ -21,6 +21,7 @@ async function runSession(apiUrl: string, deviceToken: string): Promise<void> {
       baseUrl: apiUrl,
       getToken: () => deviceToken,
       onUnauthorized: endSession,
+      timeoutMs: REQUEST_TIMEOUT_MS,
     });
     const imageCache = new ImageCache(api);
     const guideSync = new GuideSync({

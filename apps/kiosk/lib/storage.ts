@@ -10,7 +10,12 @@ export type PendingPairing = {
   expiresAt: number;
 };
 
-export type GuideSnapshot = { guide: KioskGuide; etag: string | null };
+export type GuideSnapshot = {
+  guide: KioskGuide;
+  etag: string | null;
+  /** Each item's revision by its id. Without them, the next download has every item. */
+  revisions?: Record<string, string>;
+};
 
 /**
  * A key ends in its value's format version. A release that changes a format increments that key's

@@ -16,7 +16,7 @@ from porchlight.occasions.models import OccasionModel
 from porchlight.properties.models import PropertyModel
 from porchlight.properties.schemas import KioskProperty
 
-_SCHEMA_DIGEST = hashlib.sha256(json.dumps(KioskGuide.model_json_schema()).encode()).hexdigest()
+SCHEMA_DIGEST = hashlib.sha256(json.dumps(KioskGuide.model_json_schema()).encode()).hexdigest()
 _ENDED_OCCASION_COUNT = (
     select(func.count())
     .where(OccasionModel.property_id == PropertyModel.id, OccasionModel.end_at <= bindparam("now"))
@@ -57,6 +57,6 @@ def _build_revision(row: Row[*tuple[Any, ...]]) -> GuideRevision:
     Otherwise the guide changes only when an occasion ends, or with a release of another schema.
     """
     property = KioskProperty.model_validate(row._asdict())
-    inputs = f"{_SCHEMA_DIGEST} {row.ended_occasion_count} {property.model_dump_json()}"
+    inputs = f"{SCHEMA_DIGEST} {row.ended_occasion_count} {property.model_dump_json()}"
     # The tag is weak because it is the same with and without compression.
     return GuideRevision(property, f'W/"{hashlib.sha256(inputs.encode()).hexdigest()}"')

@@ -24,12 +24,14 @@ from porchlight.schemas import ApiSchema
 from porchlight.sections.models import SectionModel
 from porchlight.sections.schemas import Section
 from porchlight.translations.presentation import load_translations
+from porchlight.translations.schemas import Translations
 
 # The statements are built once, because building one takes longer than executing it.
 PROPERTY_ID = bindparam("property_id", type_=Uuid[UUID])
 NOW = bindparam("now", type_=UtcDateTime)
 
-ItemQueries = dict[str, Select[*tuple[Any, ...]]]
+ItemQuery = Select[*tuple[Any, ...]]
+ItemQueries = dict[str, ItemQuery]
 
 
 def build_guest_photo_criterion(property_id: Any, now: Any) -> ColumnElement[bool]:
@@ -48,7 +50,7 @@ def build_guest_photo_criterion(property_id: Any, now: Any) -> ColumnElement[boo
     )
 
 
-def _select_items(model: type[GuideItemModel], schema: type[ApiSchema]) -> Select[*tuple[Any, ...]]:
+def _select_items(model: type[GuideItemModel], schema: type[ApiSchema]) -> ItemQuery:
     columns = [column for column in model.__table__.columns if column.key in schema.model_fields]
     return select(*columns).where(model.__table__.c.property_id == PROPERTY_ID)
 
@@ -78,25 +80,33 @@ def load_host_guide(session: Session, property_id: UUID) -> HostGuide:
         raise NotFoundError("Property", property_id)
     property, kiosk = row
     status = build_kiosk_status(kiosk, property.content_version)
-    items = _load_items(session, property_id, HOST_ITEM_QUERIES)
+    items = _load_collections(session, property_id, HOST_ITEM_QUERIES)
     return HostGuide.model_validate({"property": property, "kiosk": status, **items})
 
 
 def load_kiosk_guide(session: Session, property: KioskProperty) -> KioskGuide:
-    items = _load_items(session, property.id, KIOSK_ITEM_QUERIES)
+    items = _load_collections(session, property.id, KIOSK_ITEM_QUERIES)
     return KioskGuide.model_validate({"property": property, **items})
 
 
-def _load_items(
+def _load_collections(
     session: Session, property_id: UUID, queries: ItemQueries
 ) -> dict[str, list[dict[str, Any]]]:
     translations = load_translations(session, property_id)
     parameters = {"property_id": property_id, "now": get_current_time()}
-    connection = session.connection()
     return {
-        collection: [
-            {**row._asdict(), "translations": translations.get(row.id, {})}
-            for row in connection.execute(query, parameters).all()
-        ]
+        collection: load_items(session, query, parameters, translations)
         for collection, query in queries.items()
     }
+
+
+def load_items(
+    session: Session,
+    query: ItemQuery,
+    parameters: dict[str, Any],
+    translations_by_id: dict[UUID, Translations],
+) -> list[dict[str, Any]]:
+    return [
+        {**row._asdict(), "translations": translations_by_id.get(row.id, {})}
+        for row in session.connection().execute(query, parameters).all()
+    ]

@@ -28,9 +28,7 @@ def _select_translations_json(
         select(
             TranslationModel.entity_id, cast(aggregate_object(TranslationModel.lang, entry), Text)
         )
-        .where(
-            TranslationModel.property_id == bindparam("property_id"), ~TranslationModel.is_inactive
-        )
+        .where(~TranslationModel.is_inactive)
         .group_by(TranslationModel.entity_id)
     )
 
@@ -42,11 +40,28 @@ _STATEMENT_BY_DIALECT = {
         func.json_build_object, func.json_object_agg, func.to_json
     ),
 }
+_PROPERTY_STATEMENT_BY_DIALECT = {
+    dialect: statement.where(TranslationModel.property_id == bindparam("property_id"))
+    for dialect, statement in _STATEMENT_BY_DIALECT.items()
+}
+_ITEMS_STATEMENT_BY_DIALECT = {
+    dialect: statement.where(TranslationModel.entity_id.in_(bindparam("item_ids", expanding=True)))
+    for dialect, statement in _STATEMENT_BY_DIALECT.items()
+}
 
 
 def load_translations(session: Session, property_id: UUID) -> dict[UUID, Translations]:
     """Return the translations of each item that has text, keyed by item id."""
+    return _read_translations(session, _PROPERTY_STATEMENT_BY_DIALECT, {"property_id": property_id})
+
+
+def load_item_translations(session: Session, item_ids: list[UUID]) -> dict[UUID, Translations]:
+    return _read_translations(session, _ITEMS_STATEMENT_BY_DIALECT, {"item_ids": item_ids})
+
+
+def _read_translations(
+    session: Session, statement_by_dialect: dict[str, Select[UUID, str]], parameters: dict[str, Any]
+) -> dict[UUID, Translations]:
     connection = session.connection()
-    statement = _STATEMENT_BY_DIALECT[connection.dialect.name]
-    rows = connection.execute(statement, {"property_id": property_id}).all()
+    rows = connection.execute(statement_by_dialect[connection.dialect.name], parameters).all()
     return {entity_id: _TRANSLATIONS_ADAPTER.validate_json(text) for entity_id, text in rows}

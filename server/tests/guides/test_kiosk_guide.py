@@ -5,8 +5,13 @@ from sqlalchemy import update
 from porchlight.occasions.models import OccasionModel
 from porchlight.properties.models import PropertyModel
 from tests.support.api import get_section_path, read_json
-from tests.support.content import add_item, post_occasion, post_photo, post_place
-from tests.support.full_guide import wait_for_translations
+from tests.support.content import (
+    add_item,
+    post_occasion,
+    post_photo,
+    post_place,
+    wait_for_translations,
+)
 
 GUIDE_PATH = "/v1/kiosk/guide"
 PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
