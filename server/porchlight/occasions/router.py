@@ -16,7 +16,7 @@ OccasionId = Annotated[UUID, Path(alias="occasionId")]
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_occasion(body: OccasionCreate, editor: Editor) -> HostGuide:
-    return editor.save(service.create_occasion, body)
+    return editor.limit_to_item(body.id).save(service.create_occasion, body)
 
 
 @router.patch("/{occasionId}")
@@ -26,4 +26,4 @@ def update_occasion(occasion_id: OccasionId, body: OccasionUpdate, editor: Edito
 
 @router.delete("/{occasionId}")
 def delete_occasion(occasion_id: OccasionId, editor: Editor) -> HostGuide:
-    return editor.save(service.delete_occasion, occasion_id)
+    return editor.limit_to_item(occasion_id).save(service.delete_occasion, occasion_id)

@@ -29,7 +29,9 @@ PhotoId = Annotated[UUID, Path(alias="photoId")]
 def create_photo(
     form: Annotated[PhotoCreate, Form(media_type="multipart/form-data")], editor: Editor
 ) -> HostGuide:
-    return editor.save(service.create_photo, form, service.decode_upload(form.data))
+    return editor.limit_to_item(form.id).save(
+        service.create_photo, form, service.decode_upload(form.data)
+    )
 
 
 @router.patch(PHOTO_PATH)
@@ -40,7 +42,7 @@ def update_photo(photo_id: PhotoId, body: PhotoUpdate, editor: Editor) -> HostGu
 
 @router.delete(PHOTO_PATH)
 def delete_photo(photo_id: PhotoId, editor: Editor) -> HostGuide:
-    return editor.save(service.delete_photo, photo_id)
+    return editor.limit_to_item(photo_id).save(service.delete_photo, photo_id)
 
 
 @router.get(f"{PHOTO_PATH}/image", **JPEG_ROUTE_OPTIONS)

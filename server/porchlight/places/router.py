@@ -97,7 +97,7 @@ async def get_kiosk_place_photo(
 
 @router.post(PLACES_PATH, status_code=HTTPStatus.CREATED)
 def create_place(body: PlaceCreate, editor: Editor) -> HostGuide:
-    return editor.save(service.create_place, body)
+    return editor.limit_to_item(body.id).save(service.create_place, body)
 
 
 @router.put(f"{PLACES_PATH}/order")
@@ -112,7 +112,7 @@ def update_place(place_id: PlaceId, body: PlaceUpdate, editor: Editor) -> HostGu
 
 @router.delete(PLACE_PATH)
 def delete_place(place_id: PlaceId, editor: Editor) -> HostGuide:
-    return editor.save(service.delete_place, place_id)
+    return editor.limit_to_item(place_id).save(service.delete_place, place_id)
 
 
 @router.post(f"{PLACE_PATH}/refresh", dependencies=[PLACE_SEARCH_RATE_LIMIT])

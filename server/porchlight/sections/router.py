@@ -17,7 +17,7 @@ SectionId = Annotated[UUID, Path(alias="sectionId")]
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_section(body: SectionCreate, editor: Editor) -> HostGuide:
-    return editor.save(service.create_section, body)
+    return editor.limit_to_item(body.id).save(service.create_section, body)
 
 
 @router.put("/order")
@@ -35,4 +35,4 @@ def update_section(section_id: SectionId, body: SectionUpdate, editor: Editor) -
 
 @router.delete("/{sectionId}")
 def delete_section(section_id: SectionId, editor: Editor) -> HostGuide:
-    return editor.save(service.delete_section, section_id)
+    return editor.limit_to_item(section_id).save(service.delete_section, section_id)

@@ -25,10 +25,12 @@ def set_manual_translation(
     entity_id: EntityId, lang: Language, body: TranslationUpdate, editor: Editor
 ) -> HostGuide:
     """Store a text that automatic translation never overwrites."""
-    return editor.save(service.set_manual_translation, entity_id, lang, body)
+    return editor.limit_to_item(entity_id).save(
+        service.set_manual_translation, entity_id, lang, body
+    )
 
 
 @router.delete("/{entityId}/{lang}")
 def reset_translation(entity_id: EntityId, lang: Language, editor: Editor) -> HostGuide:
     """Discard the entry's text and translate the source again."""
-    return editor.save(service.reset_translation, entity_id, lang)
+    return editor.limit_to_item(entity_id).save(service.reset_translation, entity_id, lang)

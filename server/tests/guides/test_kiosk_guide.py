@@ -6,6 +6,7 @@ from porchlight.occasions.models import OccasionModel
 from porchlight.properties.models import PropertyModel
 from tests.support.api import get_section_path, read_json
 from tests.support.content import (
+    PAST,
     add_item,
     post_occasion,
     post_photo,
@@ -14,7 +15,6 @@ from tests.support.content import (
 )
 
 GUIDE_PATH = "/v1/kiosk/guide"
-PAST = {"startAt": "2020-01-01T00:00:00Z", "endAt": "2020-01-02T00:00:00Z"}
 
 
 def list_ids(kiosk, collection):
