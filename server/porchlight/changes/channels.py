@@ -19,10 +19,10 @@ class Channel(Protocol):
     # How long the publisher collects messages before it sends them together.
     batch_delay_seconds: float
 
-    def publish(self, messages: Sequence[str]) -> None:
+    def publish_messages(self, messages: Sequence[str]) -> None:
         """Send the messages to every listener, the sender's included."""
 
-    def listen(self, stop_event: threading.Event) -> Iterator[str | None]:
+    def receive_messages(self, stop_event: threading.Event) -> Iterator[str | None]:
         """Yield None once listening has started, then each message until `stop_event` is set."""
 
     def close(self) -> None: ...
@@ -37,14 +37,14 @@ class PostgresChannel:
         self._libpq_url = url.set(drivername="postgresql").render_as_string(hide_password=False)
         self._database = Database(self._libpq_url)
 
-    def publish(self, messages: Sequence[str]) -> None:
+    def publish_messages(self, messages: Sequence[str]) -> None:
         with self._database.begin_write(is_durable=False) as session:
             session.execute(
                 text("SELECT pg_notify(:channel, :message)"),
                 [{"channel": POSTGRES_CHANNEL_NAME, "message": message} for message in messages],
             )
 
-    def listen(self, stop_event: threading.Event) -> Iterator[str | None]:
+    def receive_messages(self, stop_event: threading.Event) -> Iterator[str | None]:
         # The connection sends nothing after LISTEN, so only TCP keepalives detect that it is dead.
         with psycopg.connect(
             self._libpq_url,
@@ -73,7 +73,7 @@ class SqliteChannel:
         channel_url = url.set(database=f"{url.database}-changes")
         self._database = Database(channel_url.render_as_string())
 
-    def publish(self, messages: Sequence[str]) -> None:
+    def publish_messages(self, messages: Sequence[str]) -> None:
         with self._database.begin_write(is_durable=False) as session:
             self._create_table(session)
             session.execute(
@@ -85,7 +85,7 @@ class SqliteChannel:
                 [{"message": message} for message in messages],
             )
 
-    def listen(self, stop_event: threading.Event) -> Iterator[str | None]:
+    def receive_messages(self, stop_event: threading.Event) -> Iterator[str | None]:
         with self._database.begin_write(is_durable=False) as session:
             self._create_table(session)
             last_id = session.scalar(text("SELECT coalesce(max(id), 0) FROM messages"))

@@ -79,7 +79,7 @@ class RelayKioskNotifier:
     def _publish_with_retry(self, messages: list[str]) -> None:
         while True:
             try:
-                self._channel.publish(messages)
+                self._channel.publish_messages(messages)
                 return
             except Exception:
                 logger.exception("Publishing %d changes failed", len(messages))
@@ -89,7 +89,7 @@ class RelayKioskNotifier:
     def _receive_changes(self) -> None:
         while not self._stop_event.is_set():
             try:
-                for message in self._channel.listen(self._stop_event):
+                for message in self._channel.receive_messages(self._stop_event):
                     self._handle_message(message)
             except Exception:
                 logger.exception("Listening for changes failed")

@@ -49,7 +49,7 @@ def commit_content_change(
 
     commit_change(context, property_id, change_content, idempotency_key)
     if has_pending_translations:
-        context.translation_worker.wake()
+        context.translation_worker.wake_dispatcher()
 
 
 def commit_change(

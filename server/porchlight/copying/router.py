@@ -19,4 +19,4 @@ def copy_content(body: CopyRequest, editor: Editor) -> HostGuide:
     If the source languages differ, each item's translation becomes its source text here. The
     answer is `copy_translation_unavailable` if that translation is missing, outdated or too long.
     """
-    return editor.save(service.copy_content, body)
+    return editor.save_change(service.copy_content, body)

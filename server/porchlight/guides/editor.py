@@ -32,7 +32,7 @@ class GuideEditor:
         """Return an editor whose saves check only this item's translations."""
         return replace(self, entity_id=entity_id)
 
-    def save(
+    def save_change(
         self,
         change: Callable[Concatenate[Session, PropertyModel, P], None],
         *args: P.args,

@@ -16,14 +16,14 @@ OccasionId = Annotated[UUID, Path(alias="occasionId")]
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_occasion(body: OccasionCreate, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(body.id).save(service.create_occasion, body)
+    return editor.limit_to_item(body.id).save_change(service.create_occasion, body)
 
 
 @router.patch("/{occasionId}")
 def update_occasion(occasion_id: OccasionId, body: OccasionUpdate, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(occasion_id).save(service.update_occasion, occasion_id, body)
+    return editor.limit_to_item(occasion_id).save_change(service.update_occasion, occasion_id, body)
 
 
 @router.delete("/{occasionId}")
 def delete_occasion(occasion_id: OccasionId, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(occasion_id).save(service.delete_occasion, occasion_id)
+    return editor.limit_to_item(occasion_id).save_change(service.delete_occasion, occasion_id)

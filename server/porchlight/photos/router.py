@@ -29,7 +29,7 @@ PhotoId = Annotated[UUID, Path(alias="photoId")]
 def create_photo(
     form: Annotated[PhotoCreate, Form(media_type="multipart/form-data")], editor: Editor
 ) -> HostGuide:
-    return editor.limit_to_item(form.id).save(
+    return editor.limit_to_item(form.id).save_change(
         service.create_photo, form, service.decode_upload(form.data)
     )
 
@@ -37,12 +37,12 @@ def create_photo(
 @router.patch(PHOTO_PATH)
 def update_photo(photo_id: PhotoId, body: PhotoUpdate, editor: Editor) -> HostGuide:
     """Giving a photo the role `welcome` moves the previous welcome photo to the slideshow."""
-    return editor.limit_to_item(photo_id).save(service.update_photo, photo_id, body)
+    return editor.limit_to_item(photo_id).save_change(service.update_photo, photo_id, body)
 
 
 @router.delete(PHOTO_PATH)
 def delete_photo(photo_id: PhotoId, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(photo_id).save(service.delete_photo, photo_id)
+    return editor.limit_to_item(photo_id).save_change(service.delete_photo, photo_id)
 
 
 @router.get(f"{PHOTO_PATH}/image", **JPEG_ROUTE_OPTIONS)

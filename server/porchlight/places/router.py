@@ -97,22 +97,22 @@ async def get_kiosk_place_photo(
 
 @router.post(PLACES_PATH, status_code=HTTPStatus.CREATED)
 def create_place(body: PlaceCreate, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(body.id).save(service.create_place, body)
+    return editor.limit_to_item(body.id).save_change(service.create_place, body)
 
 
 @router.put(f"{PLACES_PATH}/order")
 def reorder_places(body: OrderUpdate, editor: Editor) -> HostGuide:
-    return editor.save(service.reorder_places, body)
+    return editor.save_change(service.reorder_places, body)
 
 
 @router.patch(PLACE_PATH)
 def update_place(place_id: PlaceId, body: PlaceUpdate, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(place_id).save(service.update_place, place_id, body)
+    return editor.limit_to_item(place_id).save_change(service.update_place, place_id, body)
 
 
 @router.delete(PLACE_PATH)
 def delete_place(place_id: PlaceId, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(place_id).save(service.delete_place, place_id)
+    return editor.limit_to_item(place_id).save_change(service.delete_place, place_id)
 
 
 @router.post(f"{PLACE_PATH}/refresh", dependencies=[PLACE_SEARCH_RATE_LIMIT])
@@ -124,4 +124,4 @@ async def refresh_place(place_id: PlaceId, editor: Editor) -> HostGuide:
         service.load_place_reference, editor.context.database, editor.property.id, place_id
     )
     details = await lookup.fetch_place_details(editor.context.place_provider, reference)
-    return await run_sync(editor.save, service.apply_place_details, place_id, details)
+    return await run_sync(editor.save_change, service.apply_place_details, place_id, details)

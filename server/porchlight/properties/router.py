@@ -28,7 +28,7 @@ def create_property(
 
 @router.patch(PROPERTY_PATH)
 def update_property(body: PropertyUpdate, editor: Editor) -> HostGuide:
-    return editor.save(service.update_property, body)
+    return editor.save_change(service.update_property, body)
 
 
 @router.delete(PROPERTY_PATH, status_code=HTTPStatus.NO_CONTENT)

@@ -17,12 +17,12 @@ SectionId = Annotated[UUID, Path(alias="sectionId")]
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_section(body: SectionCreate, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(body.id).save(service.create_section, body)
+    return editor.limit_to_item(body.id).save_change(service.create_section, body)
 
 
 @router.put("/order")
 def reorder_sections(body: OrderUpdate, editor: Editor) -> HostGuide:
-    return editor.save(service.reorder_sections, body.ordered_ids)
+    return editor.save_change(service.reorder_sections, body.ordered_ids)
 
 
 @router.patch("/{sectionId}")
@@ -30,9 +30,9 @@ def update_section(section_id: SectionId, body: SectionUpdate, editor: Editor) -
     # The Wi-Fi credentials are protected values in every item's text.
     if body.model_fields_set.isdisjoint({"wifi_ssid", "wifi_password"}):
         editor = editor.limit_to_item(section_id)
-    return editor.save(service.update_section, section_id, body)
+    return editor.save_change(service.update_section, section_id, body)
 
 
 @router.delete("/{sectionId}")
 def delete_section(section_id: SectionId, editor: Editor) -> HostGuide:
-    return editor.limit_to_item(section_id).save(service.delete_section, section_id)
+    return editor.limit_to_item(section_id).save_change(service.delete_section, section_id)

@@ -17,7 +17,7 @@ EntityId = Annotated[UUID, Path(alias="entityId")]
 @router.post("/retry")
 def retry_translations(editor: Editor, body: TranslationRetry | None = None) -> HostGuide:
     """Queue failed translations again."""
-    return editor.save(service.retry_translations, body or TranslationRetry())
+    return editor.save_change(service.retry_translations, body or TranslationRetry())
 
 
 @router.put("/{entityId}/{lang}")
@@ -25,7 +25,7 @@ def set_manual_translation(
     entity_id: EntityId, lang: Language, body: TranslationUpdate, editor: Editor
 ) -> HostGuide:
     """Store a text that automatic translation never overwrites."""
-    return editor.limit_to_item(entity_id).save(
+    return editor.limit_to_item(entity_id).save_change(
         service.set_manual_translation, entity_id, lang, body
     )
 
@@ -33,4 +33,4 @@ def set_manual_translation(
 @router.delete("/{entityId}/{lang}")
 def reset_translation(entity_id: EntityId, lang: Language, editor: Editor) -> HostGuide:
     """Discard the entry's text and translate the source again."""
-    return editor.limit_to_item(entity_id).save(service.reset_translation, entity_id, lang)
+    return editor.limit_to_item(entity_id).save_change(service.reset_translation, entity_id, lang)

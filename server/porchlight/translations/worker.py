@@ -57,7 +57,7 @@ class TranslationWorker:
                 self._loop = None
                 task_group.cancel_scope.cancel()
 
-    def wake(self) -> None:
+    def wake_dispatcher(self) -> None:
         """Look for due rows. Callable from any thread; does nothing outside `run`."""
         if loop := self._loop:
             loop.call_soon_threadsafe(self._wake_event.set)
@@ -66,7 +66,7 @@ class TranslationWorker:
         """Keep this process's leases, and pick up rows whose lease or backoff has ended."""
         if lease_ids := self._lease_ids:
             queue.renew_leases(self._context.database, lease_ids)
-        self.wake()
+        self.wake_dispatcher()
 
     async def _dispatch_jobs(self, task_group: TaskGroup) -> None:
         while True:
@@ -116,6 +116,6 @@ class TranslationWorker:
         if isinstance(error, TransientTranslatorError) and job.failure_count < len(RETRY_DELAYS):
             delay = RETRY_DELAYS[job.failure_count]
             await run_sync(queue.postpone_job, self._context.database, job, delay)
-            asyncio.get_running_loop().call_later(delay.total_seconds(), self.wake)
+            asyncio.get_running_loop().call_later(delay.total_seconds(), self.wake_dispatcher)
         else:
             await run_sync(queue.fail_job, self._context, job)

@@ -26,12 +26,12 @@ class FailingOnceChannel:
         self.published_messages = queue.SimpleQueue()
         self._called_methods = set()
 
-    def publish(self, messages):
-        self._fail_first_call("publish")
+    def publish_messages(self, messages):
+        self._fail_first_call("publish_messages")
         self.published_messages.put(messages)
 
-    def listen(self, stop_event):
-        self._fail_first_call("listen")
+    def receive_messages(self, stop_event):
+        self._fail_first_call("receive_messages")
         yield None
         stop_event.wait()
 

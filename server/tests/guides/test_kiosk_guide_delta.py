@@ -96,7 +96,9 @@ def test_delta_after_a_write_yields_the_whole_guide(host, guide, property_path, 
     known_delta = fetch_delta(kiosk)
 
     fields = FIELDS_BY_OPERATION.get(str(operation))
-    read_json(operation.send(host.client, operation.build_path(guide), host.headers, fields))
+    read_json(
+        operation.send_request(host.client, operation.build_path(guide), host.headers, fields)
+    )
     wait_for_translations(host, property_path)
 
     assert fetch_updated_guide(kiosk, known_delta) == read_json(kiosk.get(GUIDE_PATH))

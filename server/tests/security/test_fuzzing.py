@@ -107,7 +107,7 @@ def test_no_field_value_gives_a_server_error(client, host, operation):
     @settings(max_examples=60)
     @given(build_replacements(operation.input_schema))
     def send_request(fields):
-        response = operation.send(client, operation.build_path(guide), user.headers, fields)
+        response = operation.send_request(client, operation.build_path(guide), user.headers, fields)
         assert response.status_code < 500
 
     send_request()
@@ -125,7 +125,7 @@ def test_field_of_a_built_in_section_is_stored_or_refused(client, host, kind, fi
     @settings(max_examples=60)
     @given(build_strategy(operation.input_schema["properties"][field]) | wrong_types)
     def send_request(value):
-        response = operation.send(client, path, host.headers, {field: value})
+        response = operation.send_request(client, path, host.headers, {field: value})
         status_codes.add(response.status_code)
 
     send_request()
@@ -148,7 +148,9 @@ def test_any_copy_request_is_applied_or_refused(client, host):
     @settings(max_examples=60)
     @given(build_replacements(operation.input_schema))
     def send_request(fields):
-        status_codes.add(operation.send(client, path, host.headers, request | fields).status_code)
+        status_codes.add(
+            operation.send_request(client, path, host.headers, request | fields).status_code
+        )
 
     send_request()
 
@@ -170,7 +172,9 @@ def test_any_stored_wifi_password_can_be_redacted(client, host):
     @given(texts)
     def copy_wifi_note(password):
         fields = {"wifiPassword": password, "body": f"Password: {password}"}
-        response = operation.send(client, get_section_path(origin, "wifi"), host.headers, fields)
+        response = operation.send_request(
+            client, get_section_path(origin, "wifi"), host.headers, fields
+        )
         assume(response.is_success and password.strip())
 
         guide = read_json(host.post(copy_path, json=request))

@@ -145,14 +145,14 @@ def test_invalid_token_gets_401(client, victim_guide, invalid_tokens, operation,
     token = invalid_tokens[operation.security_scheme][case]
     headers = {"Authorization": f"Bearer {token}"} if token else {}
 
-    response = operation.send(client, operation.build_path(victim_guide), headers)
+    response = operation.send_request(client, operation.build_path(victim_guide), headers)
 
     assert read_error(response) == (401, "invalid_token")
 
 
 @pytest.mark.parametrize("operation", PROPERTY_OPERATIONS, ids=str)
 def test_another_hosts_property_gets_404(client, victim_guide, stranger, operation):
-    response = operation.send(client, operation.build_path(victim_guide), stranger.headers)
+    response = operation.send_request(client, operation.build_path(victim_guide), stranger.headers)
 
     assert read_error(response) == (404, "not_found")
 
@@ -164,7 +164,7 @@ def test_another_hosts_item_in_the_path_gets_404(
     user = stranger_kiosk if operation.security_scheme == "DeviceToken" else stranger
     path = operation.build_path(stranger_guide, item_guide=victim_guide)
 
-    response = operation.send(client, path, user.headers)
+    response = operation.send_request(client, path, user.headers)
 
     assert read_error(response) == (404, "not_found")
 
@@ -179,7 +179,7 @@ def test_another_hosts_id_in_the_body_reveals_and_links_nothing(
 
     for victim_id in list_ids(victim_guide):
         fields = other_fields | {field: [victim_id] if is_list else victim_id}
-        response = operation.send(client, path, stranger.headers, fields)
+        response = operation.send_request(client, path, stranger.headers, fields)
 
         assert response.status_code < 500
         assert VICTIM_TEXT not in response.text
@@ -208,7 +208,7 @@ def test_owners_request_passes_the_checks_that_refuse_a_stranger(client, operati
     owner = sign_up(client, f"{uuid4().hex}@example.com")
     path = operation.build_path(create_full_guide(owner))
 
-    response = operation.send(client, path, owner.headers)
+    response = operation.send_request(client, path, owner.headers)
 
     assert response.is_success or response.json()["code"] != "validation_failed"
     assert response.is_success or path.split("/")[3] not in response.json()["message"]

@@ -113,7 +113,7 @@ class Operation:
         }
         return self.path.format(**values)
 
-    def send(self, client, path, headers, fields=None):
+    def send_request(self, client, path, headers, fields=None):
         """Send a valid request in which `fields` replace the examples."""
         values = build_example(self.input_schema) | (fields or {})
         if self.media_type == "application/json":

@@ -144,7 +144,7 @@ def test_worker_outlives_a_database_error(host, property_path, context, monkeypa
         wait_until(lambda: failing_function.called)
 
     with time_machine.travel(get_current_time() + 2 * LEASE_DURATION):
-        context.translation_worker.wake()
+        context.translation_worker.wake_dispatcher()
         guide = wait_for_translations(host, property_path)
 
     assert get_states(find_section(guide, "checkout")) == ALL_DONE
