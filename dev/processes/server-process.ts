@@ -31,7 +31,8 @@ export async function waitUntilReachable(url: string, child?: ChildProcess): Pro
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadline) {
     if (child && hasExited(child)) throw new Error(`The process exited before ${url} answered`);
-    const response = await fetch(url).catch(() => null);
+    // A pooled connection would fail the caller's next request if the server had closed it by then.
+    const response = await fetch(url, { headers: { Connection: 'close' } }).catch(() => null);
     if (response?.ok) return;
     await sleep(HEALTH_POLL_INTERVAL_MS);
   }
