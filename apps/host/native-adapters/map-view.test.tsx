@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -14,6 +15,9 @@ jest.mock('react-native-maps', () => {
 });
 
 const LAGOS = { lat: 37.1, lng: -8.67 };
+
+// An icon otherwise loads its font after it mounts, which is outside `act`.
+beforeAll(() => Ionicons.loadFont());
 
 function renderMap({ hasKey = true, ...props }: Partial<MapViewProps> & { hasKey?: boolean } = {}) {
   Constants.expoConfig!.extra = { hasGoogleMapsKey: { ios: hasKey, android: hasKey } };
