@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/lib/connectivity/use-is-online';
+import { selectBlockingEdit } from '@/lib/edit-queue/sync-status';
 import { useEditCounts, useEditQueue } from '@/lib/edit-queue/use-edit-queue';
 
 import { Icon, type IconName } from './icon';
@@ -43,18 +44,22 @@ function Banner({ tone, icon, message, hasEdits }: BannerProps): ReactElement {
   );
 }
 
-/** Says that the phone is offline, or that edits were rejected or not loaded, and links to them. */
+/** Says that the phone is offline, or that edits are blocked, rejected or not loaded. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation(['common', 'sync']);
   const isOnline = useIsOnline();
   const { waitingCount, rejectedCount } = useEditCounts();
   const hasLoadFailed = useEditQueue((state) => state.hasLoadFailed);
+  const isBlocked = useEditQueue(selectBlockingEdit) !== undefined;
   const isOnEditsScreen = usePathname() === EDITS_PATH;
 
-  // The edits screen shows this message itself, with a Retry button.
+  // The edits screen shows these two messages itself, with their actions.
   if (hasLoadFailed && !isOnEditsScreen) {
     const message = t('sync:notices.loadFailed');
     return <Banner tone="error" icon="alert-circle" message={message} hasEdits />;
+  }
+  if (isBlocked && !isOnEditsScreen) {
+    return <Banner tone="warning" icon="warning" message={t('banner.blocked')} hasEdits />;
   }
   if (!isOnline) {
     const message =

@@ -13,6 +13,7 @@ import { Text } from '@/components/text';
 import { TILE_ICONS } from '@/features/dashboard/tiles';
 import { getItemId, type QueuedEdit, type Rejection } from '@/lib/edit-queue/edit';
 import { canRetry } from '@/lib/edit-queue/queue-changes';
+import { selectBlockingEdit } from '@/lib/edit-queue/sync-status';
 import { useEditQueue } from '@/lib/edit-queue/use-edit-queue';
 import { useFormat } from '@/lib/format';
 import { getErrorCodeMessage, getFieldErrorMessage } from '@/lib/forms/error-messages';
@@ -49,6 +50,7 @@ export function EditCard({
   const format = useFormat();
   const { area, action, itemName, text, hasTarget } = useEditDescription(edit);
   const isSending = useEditQueue(({ sendingEditId }) => sendingEditId === id);
+  const isBlocking = useEditQueue(selectBlockingEdit)?.id === id;
   const photoId = area === 'photos' ? getItemId(edit) : null;
   const photoSource = usePhotoSource(edit.propertyId, photoId, 'thumbnail');
 
@@ -91,13 +93,18 @@ export function EditCard({
       </View>
       {text !== '' && (
         <View style={styles.quote}>
-          {/* A rejected edit may be the only copy of its text, so all of it can be read and copied. */}
-          <Text selectable color="secondary" numberOfLines={rejection ? 0 : WAITING_TEXT_LINES}>
+          {/* A failing edit may be the only copy of its text, so all of it can be read and copied. */}
+          <Text
+            selectable
+            color="secondary"
+            numberOfLines={rejection || isBlocking ? 0 : WAITING_TEXT_LINES}
+          >
             {text}
           </Text>
         </View>
       )}
       {rejection && <Notice tone="error" message={getRejectionMessage(rejection)} />}
+      {isBlocking && <Notice tone="warning" message={t('notices.blocking')} />}
       <View style={styles.actions}>
         {editorRoute && (
           <Button
@@ -114,7 +121,7 @@ export function EditCard({
           {...getButtonProps('discard')}
           variant="dangerText"
           icon="trash-outline"
-          disabled={isSending}
+          disabled={isSending && !isBlocking}
           onPress={onDiscard}
         />
       </View>
