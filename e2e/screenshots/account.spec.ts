@@ -2,6 +2,7 @@ import { DEMO_CREDENTIALS } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
+import { holdRequests } from '../support/scenarios';
 
 test('account', async ({ phone }) => {
   await phone.signIn(DEMO_CREDENTIALS);
@@ -19,6 +20,11 @@ test('account', async ({ phone }) => {
   await phone.tap('Delete for good');
   await expect(phone.getByText('That password is wrong.')).toBeVisible();
   await captureScreen(phone, 'account/delete-wrong-password');
+
+  await holdRequests(phone, 'POST', '**/v1/account/delete');
+  await phone.tap('Delete for good');
+  await expect(phone.page.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  await captureScreen(phone, 'account/deleting');
 });
 
 test('account with an unsynced edit', async ({ phone, property }) => {

@@ -2,6 +2,7 @@ import { DEMO_CREDENTIALS } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
+import { holdRequests, refuseRequests } from '../support/scenarios';
 
 test('sign-in', async ({ phone }) => {
   await expect(phone.getByText('Your guest guide, on their TV.')).toBeVisible();
@@ -16,11 +17,37 @@ test('sign-in', async ({ phone }) => {
   await phone.tap('Sign in');
   await expect(phone.getByText('The e-mail address or the password is wrong.')).toBeVisible();
   await captureScreen(phone, 'auth/sign-in-refused');
-
-  await phone.setOffline(true);
-  await expect(phone.getByText("You're offline.")).toBeVisible();
-  await captureScreen(phone, 'auth/sign-in-offline');
 });
+
+for (const { name, submitLabel, fieldLabels } of [
+  { name: 'sign-in', submitLabel: 'Sign in', fieldLabels: ['E-mail', 'Password'] },
+  { name: 'sign-up', submitLabel: 'Create account', fieldLabels: ['E-mail', 'Password'] },
+  { name: 'reset-password', submitLabel: 'Send code', fieldLabels: ['E-mail'] },
+]) {
+  test(`${name} when rate-limited, submitting and offline`, async ({ phone }) => {
+    await expect(phone.getField('E-mail')).toBeVisible();
+    await phone.openLink(`/${name}`);
+    const submitButton = phone.page.getByRole('button', { name: submitLabel, exact: true });
+    await expect(submitButton).toBeVisible();
+    for (const label of fieldLabels) await phone.getField(label).fill('host@example.com');
+    const refusal = { status: 429, code: 'rate_limited', retryAfterSeconds: 240 } as const;
+    await refuseRequests(phone, 'POST', '**/v1/auth/*', refusal);
+    await submitButton.click();
+    await expect(phone.getByText('Try again in 4 minutes')).toBeVisible();
+    await captureScreen(phone, `auth/${name}-rate-limited`);
+
+    const release = await holdRequests(phone, 'POST', '**/v1/auth/*');
+    await submitButton.click();
+    await expect(submitButton).toBeDisabled();
+    await captureScreen(phone, `auth/${name}-submitting`);
+
+    release();
+    await expect(submitButton).toBeEnabled();
+    await phone.setOffline(true);
+    await expect(phone.getByText("You're offline.")).toBeVisible();
+    await captureScreen(phone, `auth/${name}-offline`);
+  });
+}
 
 test('sign-in after the session ended', async ({ phone, host, property }) => {
   await phone.openProperty(property);
@@ -61,6 +88,13 @@ test('signed-out screens in German at 320 points', async ({ createPhone }) => {
   await expect(phone.getByText('Passwort vergessen?')).toBeVisible();
   await captureScreen(phone, 'auth/sign-in-de-320');
 
+  await phone.tap('Passwort vergessen?');
+  await phone.getField('E-Mail').fill('ferienwohnung.alpengluehen.zugspitzwanderweg@example.com');
+  await phone.tap('Code senden');
+  await expect(phone.getField('Code')).toBeVisible();
+  await captureScreen(phone, 'auth/reset-de-320');
+
+  await phone.openLink('/sign-in');
   await phone.tap('Konto erstellen');
   await expect(phone.getByText('Mindestens 8 Zeichen.')).toBeVisible();
   await captureScreen(phone, 'auth/sign-up-de-320');

@@ -21,13 +21,6 @@ test('occasion list and editor', async ({ phone }) => {
   await phone.tap('Photo (optional)');
   await expect(phone.getByText("This property's photos")).toBeVisible();
   await captureScreen(phone, 'occasions/photo-choice');
-
-  await phone.tap('Close');
-  await phone.setOffline(true);
-  await phone.getField('Title').fill('Parabéns, Inês!');
-  await phone.tap('Save');
-  await expect(phone.getByText('Unsynced')).toBeVisible();
-  await captureScreen(phone, 'occasions/list-unsynced');
 });
 
 test('new occasion', async ({ phone, property }) => {

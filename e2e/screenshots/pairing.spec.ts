@@ -33,11 +33,6 @@ test('pairing', async ({ phone, property, server }) => {
   await expect(phone.getByText('Try again in 4 minutes')).toBeVisible();
   await captureScreen(phone, 'pairing/rate-limited');
 
-  await phone.setOffline(true);
-  await expect(phone.getByText('Pairing needs')).toBeVisible();
-  await captureScreen(phone, 'pairing/offline');
-
-  await phone.setOffline(false);
   await holdRequests(phone, 'PUT', KIOSK_URL);
   await phone.tap('Pair TV');
   await captureScreen(phone, 'pairing/saving');
@@ -58,6 +53,12 @@ test('paired kiosk', async ({ phone, property }) => {
   await phone.tap('Unpair');
   await expect(phone.getByText('Unpair this TV?')).toBeVisible();
   await captureScreen(phone, 'pairing/unpair');
+
+  const dialog = phone.page.getByRole('dialog');
+  await refuseRequests(phone, 'DELETE', KIOSK_URL, { status: 500, code: 'internal_error' });
+  await dialog.getByRole('button', { name: 'Unpair' }).click();
+  await expect(dialog.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'pairing/unpair-error');
 });
 
 test('offline kiosk', async ({ phone }) => {
@@ -70,11 +71,6 @@ test('offline kiosk', async ({ phone }) => {
   await phone.tap('Pair a different TV');
   await expect(phone.getField('Pair code')).toBeVisible();
   await captureScreen(phone, 'pairing/replace');
-
-  await phone.tap('Back');
-  await phone.setOffline(true);
-  await expect(phone.getByText('TV status unknown')).toBeVisible();
-  await captureScreen(phone, 'pairing/kiosk-unknown');
 });
 
 test('longest names on a small German phone', async ({ createPhone, host }) => {

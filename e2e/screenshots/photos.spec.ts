@@ -1,9 +1,15 @@
 import { DEMO_CREDENTIALS } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
+import { launchWithoutPhotoPermissions } from '../support/device-settings';
 import { expect, test } from '../support/fixtures';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
 import { holdRequests, refuseRequests } from '../support/scenarios';
-import { chooseFromLibrary, createNoiseFile, readSampleFile } from '../support/test-images';
+import {
+  chooseFromLibrary,
+  createNoiseFile,
+  createTransparentFile,
+  readSampleFile,
+} from '../support/test-images';
 
 const UPLOAD_URL = '**/v1/properties/*/photos';
 const PICTURES = ['kitchen', 'bedroom', 'roof-terrace', 'cove', 'cafe', 'park', 'lighthouse'];
@@ -56,6 +62,36 @@ test('adding photos', async ({ phone, property }) => {
   await phone.setOffline(true);
   await expect(phone.getByText("You're offline")).toBeVisible();
   await captureScreen(phone, 'photos/offline');
+});
+
+test('a PNG that is being prepared', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Photos');
+  // Encoding never finishes, so the import stops just before it would decode the PNG in JavaScript.
+  await phone.page.evaluate(() => {
+    HTMLCanvasElement.prototype.toBlob = () => {};
+  });
+  await phone.tap('Add photos');
+  await chooseFromLibrary(phone, [createTransparentFile(1920, 1080)]);
+  await expect(phone.page.getByRole('progressbar', { name: 'Preparing' })).toBeVisible();
+  await captureScreen(phone, 'photos/preparing');
+});
+
+test('denied permissions', async ({ phone, property }) => {
+  await launchWithoutPhotoPermissions(phone);
+  await phone.openProperty(property);
+  await phone.tap('Photos');
+
+  for (const [source, label] of [
+    ['library', 'Choose from library'],
+    ['camera', 'Take a photo'],
+  ]) {
+    await phone.tap('Add photos');
+    await phone.tap(label);
+    await expect(phone.getByText('Allow access to')).toBeVisible();
+    await captureScreen(phone, `photos/${source}-denied`);
+    await phone.tap('Cancel');
+  }
 });
 
 test('photos at their limit, in German', async ({ createPhone, property }) => {

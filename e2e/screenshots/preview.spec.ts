@@ -40,6 +40,15 @@ test('preview of a draft', async ({ phone, property }) => {
   await captureScreen(phone, 'preview/draft-offline');
 });
 
+test('preview of an unsaved property name', async ({ phone, property }) => {
+  await phone.openProperty(property);
+  await phone.tap('Edit property');
+  await phone.getField('Name').fill('Casa Amarela');
+  await phone.tap('Preview');
+  await expect(phone.page.getByRole('region').getByText('Casa Amarela')).toBeVisible();
+  await captureScreen(phone, 'preview/property-draft');
+});
+
 test('preview in German', async ({ createPhone }) => {
   const phone = await createPhone(SMALL_GERMAN_PHONE);
   await phone.signIn(DEMO_CREDENTIALS);

@@ -1,19 +1,15 @@
 import { DEMO_CREDENTIALS, sendControlRequest } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import {
-  holdRequests,
-  LONGEST_PROPERTY_NAME,
-  markSampleKioskOnline,
-  refuseRequests,
-} from '../support/scenarios';
+import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
 import { SMALL_GERMAN_PHONE } from '../support/phone';
 
 const PROPERTIES_URL = '**/v1/properties';
 const PROPERTY_URL = '**/v1/properties/*';
 
-test('property list', async ({ phone, server }) => {
-  await markSampleKioskOnline(server.url);
+test('property list', async ({ phone, sampleProperty }) => {
+  // The sample kiosk sends no heartbeat, so it goes offline soon after the server starts.
+  await sampleProperty.setKioskLastSeen(0);
   const release = await holdRequests(phone, 'GET', PROPERTIES_URL);
   await phone.signIn(DEMO_CREDENTIALS);
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
@@ -98,6 +94,11 @@ test('new property', async ({ phone, host, server }) => {
   await captureScreen(phone, 'properties/time-zones');
 
   await phone.tap('Close');
+  await refuseRequests(phone, 'POST', PROPERTIES_URL, { status: 500, code: 'internal_error' });
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'properties/new-error');
+
   await holdRequests(phone, 'POST', PROPERTIES_URL);
   await phone.tap('Save');
   await captureScreen(phone, 'properties/new-saving');
@@ -135,11 +136,7 @@ test('unsynced and rejected property edit', async ({ phone, property }) => {
   await phone.setOffline(true);
   await phone.getField('Name').fill('Casa Amarela');
   await phone.tap('Save');
-  await phone.tap('Edit property');
-  await expect(phone.getByText('reaches the TV')).toBeVisible();
-  await captureScreen(phone, 'properties/edit-unsynced');
-
-  await phone.tap('Back');
+  await expect(phone.getByText('Guest guide')).toBeVisible();
   await phone.tap('Back');
   await expect(phone.getByText('Unsynced')).toBeVisible();
   await captureScreen(phone, 'properties/list-unsynced');

@@ -1,28 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { QueuedEdit } from '../../apps/host/lib/edit-queue/edit';
 import type { PropertyDriver } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { storeEdits, type StoredEdit } from '../support/guide-screens';
 import { SMALL_GERMAN_PHONE, type Phone } from '../support/phone';
-import { LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
+import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
 
-type StoredEdit = Pick<QueuedEdit, 'edit'> & Partial<QueuedEdit> & { formatVersion?: number };
-
-/** Writes `edits` to the phone's storage, as an earlier session would have left them. */
-async function storeEdits(phone: Phone, property: PropertyDriver, edits: StoredEdit[]) {
-  const { ownerUid } = (await property.getGuide()).property;
-  const entries = edits.map((values, sequence) => {
-    const id = randomUUID();
-    const createdAt = new Date(Date.now() - (edits.length - sequence) * 7 * 60_000).toISOString();
-    const entry = { formatVersion: 1, id, sequence, createdAt, rejection: null, ...values };
-    return [`editQueue/${ownerUid}/${id}`, JSON.stringify(entry)];
-  });
-  await phone.page.evaluate(
-    (pairs) => pairs.forEach(([key, json]) => localStorage.setItem(key, json)),
-    entries,
-  );
-}
+const EDIT_URL = '**/v1/properties/**';
 
 async function buildWaitingEdits(property: PropertyDriver): Promise<StoredEdit[]> {
   const propertyId = property.id;
@@ -94,16 +79,11 @@ async function buildRejectedEdits(property: PropertyDriver): Promise<StoredEdit[
   ];
 }
 
-function failUpdates(phone: Phone) {
-  return refuseRequests(phone, 'PATCH', '**/v1/properties/**', {
-    status: 503,
-    code: 'service_unavailable',
-  });
-}
-
 test('waiting edits', async ({ phone, property }) => {
   await storeEdits(phone, property, await buildWaitingEdits(property));
-  const stopFailing = await failUpdates(phone);
+  const failure = { status: 503, code: 'service_unavailable' } as const;
+  const stopFailing = await refuseRequests(phone, 'PATCH', EDIT_URL, failure);
+  const release = await holdRequests(phone, 'PATCH', EDIT_URL);
   await phone.openProperty(property);
   await phone.setOffline(true);
   await expect(phone.getByText('4 edits are waiting')).toBeVisible();
@@ -114,8 +94,12 @@ test('waiting edits', async ({ phone, property }) => {
   await captureScreen(phone, 'sync/waiting-offline');
 
   await phone.setOffline(false);
+  release();
   await expect(phone.getByText('we keep trying')).toBeVisible();
   await captureScreen(phone, 'sync/server-failing');
+
+  await expect(phone.getByText('This edit keeps failing')).toBeVisible();
+  await captureScreen(phone, 'sync/blocked');
 
   await stopFailing();
   await phone.tap('Send now');
@@ -144,7 +128,7 @@ test('every kind of edit on a small German phone', async ({ createPhone, host })
   const [waitingEdit] = await buildWaitingEdits(property);
   const [rejectedEdit] = await buildRejectedEdits(property);
   await storeEdits(phone, property, [rejectedEdit, waitingEdit]);
-  await failUpdates(phone);
+  await holdRequests(phone, 'PATCH', EDIT_URL);
   await phone.openProperty(property);
   await phone.setOffline(true);
 

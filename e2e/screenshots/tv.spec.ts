@@ -1,12 +1,12 @@
 import { LIMITS, type PlaceCreate } from '@porchlight/api-client';
 import { PNG } from 'pngjs';
 
-import { DEMO_CREDENTIALS, HostDriver } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import type { Tv } from '../support/tv';
 import { repeatToLength } from '../support/scenarios';
 
+const GUIDE_URL = '**/v1/kiosk/guide/delta';
 const CATEGORIES = ['restaurant', 'hidden_gem', 'park', 'attraction', 'other'] as const;
 const OCCASIONS = [
   { type: 'birthday', title: 'Happy birthday, Inês!', picture: 'birthday-table' },
@@ -38,16 +38,29 @@ test('pairing', async ({ tv }) => {
 });
 
 test('paired without a guide yet', async ({ tv, property }) => {
-  await tv.page.route('**/v1/kiosk/guide', (route) => route.abort());
+  await tv.page.route(GUIDE_URL, (route) => route.abort());
   await tv.launch();
   await property.pairKiosk(await tv.readPairCode());
   await expect(tv.getHeading('Almost ready')).toBeVisible();
   await captureScreen(tv, 'tv/loading');
 });
 
-test('the sample guide', async ({ tv, server }) => {
-  const demoHost = await HostDriver.signIn(server.url, DEMO_CREDENTIALS);
-  await tv.pairWith(await demoHost.findProperty('Casa do Farol'));
+test('a guide that crashes its page', async ({ tv, property }) => {
+  await tv.page.route(GUIDE_URL, async (route) => {
+    const response = await route.fetch();
+    const delta = await response.json();
+    // React throws when it is given an object as text.
+    delta.property.name = {};
+    await route.fulfill({ response, json: delta });
+  });
+  await tv.launch();
+  await property.pairKiosk(await tv.readPairCode());
+  await expect(tv.getHeading('Back in a moment')).toBeVisible();
+  await captureScreen(tv, 'tv/crash');
+});
+
+test('the sample guide', async ({ tv, sampleProperty }) => {
+  await tv.pairWith(sampleProperty);
   await captureScreen(tv, 'tv/home');
   await capturePage(tv, 'Wi-Fi', 'tv/wifi');
   await capturePage(tv, 'House rules', 'tv/rules');

@@ -3,7 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as base, type BrowserContextOptions } from '@playwright/test';
 
-import { HostDriver, sendControlRequest, type PropertyDriver } from '../../dev/api-driver';
+import {
+  DEMO_CREDENTIALS,
+  HostDriver,
+  sendControlRequest,
+  type PropertyDriver,
+} from '../../dev/api-driver';
 import { startPreviewServer } from '../../dev/processes/preview-server';
 import {
   KIOSK_EXPORT_DIRECTORY,
@@ -26,6 +31,8 @@ interface TestFixtures {
   host: HostDriver;
   /** "Casa Azul" in Lagos, owned by `host`, with an empty guide. */
   property: PropertyDriver;
+  /** "Casa do Farol", the demo host's complete guide. Tests share it and must not edit it. */
+  sampleProperty: PropertyDriver;
   /** Opens the app on its Sign-in screen, with its own storage and network. */
   createPhone: (options?: BrowserContextOptions) => Promise<Phone>;
   phone: Phone;
@@ -75,6 +82,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   host: async ({ server }, provide) => provide(await HostDriver.signUp(server.url)),
 
   property: async ({ host }, provide) => provide(await host.createProperty()),
+
+  sampleProperty: async ({ server }, provide) => {
+    const demoHost = await HostDriver.signIn(server.url, DEMO_CREDENTIALS);
+    await provide(await demoHost.findProperty('Casa do Farol'));
+  },
 
   createPhone: async ({ browser, previewUrl, server }, provide) => {
     const phones: Phone[] = [];

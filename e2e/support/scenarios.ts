@@ -1,7 +1,6 @@
 import { expect, type Route } from '@playwright/test';
 import type { ErrorCode } from '@porchlight/api-client';
 
-import { DEMO_CREDENTIALS, HostDriver } from '../../dev/api-driver';
 import type { Phone } from './phone';
 
 /** 80 characters, the limit. */
@@ -12,13 +11,6 @@ interface Refusal {
   status: number;
   code: ErrorCode;
   retryAfterSeconds?: number;
-}
-
-/** The sample kiosk sends no heartbeat, so it goes offline soon after the server at `apiUrl` starts. */
-export async function markSampleKioskOnline(apiUrl: string): Promise<void> {
-  const demoHost = await HostDriver.signIn(apiUrl, DEMO_CREDENTIALS);
-  const property = await demoHost.findProperty('Casa do Farol');
-  await property.setKioskLastSeen(0);
 }
 
 /** Delays the phone's matching requests until the returned function is called. */
