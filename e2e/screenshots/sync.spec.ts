@@ -4,7 +4,7 @@ import type { PropertyDriver } from '../../dev/api-driver';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { storeEdits, type StoredEdit } from '../support/guide-screens';
-import { SMALL_GERMAN_PHONE, type Phone } from '../support/phone';
+import { SMALL_GERMAN_PHONE } from '../support/phone';
 import { holdRequests, LONGEST_PROPERTY_NAME, refuseRequests } from '../support/scenarios';
 
 const EDIT_URL = '**/v1/properties/**';

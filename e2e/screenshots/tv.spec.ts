@@ -48,6 +48,7 @@ test('paired without a guide yet', async ({ tv, property }) => {
 test('a guide that crashes its page', async ({ tv, property }) => {
   await tv.page.route(GUIDE_URL, async (route) => {
     const response = await route.fetch();
+    if (response.status() === 204) return route.fulfill({ response });
     const delta = await response.json();
     // React throws when it is given an object as text.
     delta.property.name = {};
