@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import takewhile
 from typing import TypedDict
 
 from porchlight.translations.masking import merge_spans
@@ -15,13 +16,16 @@ from porchlight.translations.protected_values import (
 )
 from porchlight.translations.unit_words import CURRENCY_UNITS, UNIT_BY_WORD
 
-# Enough for "pounds per person per night".
-MAX_PRICE_UNIT_WORD_COUNT = 5
+# What links the units of "12 pounds per person a night".
+_RATE_WORDS = {"per", "a", "an", "each", "pro", "je", "par", "la", "le", "por", "al", "alla"}
 
 _WORD_PATTERN = re.compile(r"[^\W\d_]+")
 _NUMBER_PATTERN = re.compile(r"\d+(?:[.,]\d+)*")
 _CLAUSE_BOUNDARY_PATTERN = re.compile(
     r"[,;!?\n]|\.(?!/)|\s/\s|\b(?:and|und|et|y|e|en)\b", re.IGNORECASE
+)
+_RANGE_CONNECTOR_PATTERN = re.compile(
+    r" ?[-\u2013] ?| (?:to|until|bis|[aà]s?|a las|hasta|alle|tot|até) "
 )
 # Articles, copulas and the like, which a rewording moves between clauses.
 _STOP_WORD_PATTERN = re.compile(
@@ -108,9 +112,10 @@ def _have_labels_swapped(pairs: list[tuple[Fact, Fact]]) -> bool:
 
 
 def _find_units(value: str, text_after: str) -> list[str]:
-    """A price has units in the rest of its clause, and another number only in the next word."""
+    """A price has all the units that directly follow it, and another number only the next word."""
     words = _list_words(_CLAUSE_BOUNDARY_PATTERN.split(text_after)[0])
-    units = [UNIT_BY_WORD.get(word) for word in words[:MAX_PRICE_UNIT_WORD_COUNT]]
+    unit_words = takewhile(lambda word: word in UNIT_BY_WORD or word in _RATE_WORDS, words)
+    units = [UNIT_BY_WORD.get(word) for word in unit_words]
     is_price = CURRENCY_PATTERN.search(value) or CURRENCY_UNITS.intersection(units[:1])
     if not is_price:
         units = units[:1] if _NUMBER_PATTERN.fullmatch(value) else []
@@ -119,6 +124,9 @@ def _find_units(value: str, text_after: str) -> list[str]:
 
 def _find_labels(text_before: str, text_after: str) -> list[str]:
     """Return the words of the value's clause or, if it has none, of the clause before it."""
+    # The end of a range has no label of its own that it could trade with the start.
+    if _RANGE_CONNECTOR_PATTERN.fullmatch(text_before):
+        return []
     *earlier_clauses, clause_start = _CLAUSE_BOUNDARY_PATTERN.split(text_before)
     clause_end, *later_clauses = _CLAUSE_BOUNDARY_PATTERN.split(text_after)
     # Words between two values of one clause label the second value.

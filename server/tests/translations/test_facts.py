@@ -77,6 +77,8 @@ def test_punctuation_after_a_password_is_a_change(old_body, new_body):
         ("Parking is €12/night", "Parking costs €12 per night."),
         ("Parking is €12 nightly", "Parking is €12 a night"),
         ("Parking is €12 per night", "Each night, parking is €12"),
+        ("Quiet hours 22:00 to 8:00 every day.", "Every day 22:00 to 8:00 are quiet hours."),
+        ("Cleaning costs €40 per stay", "Cleaning costs €40 for all our guests"),
         ("At most 4 people", "No more than 4 guests"),
         ("A 10-minute walk", "10 minutes on foot"),
         ("Quiet from 22:00 every night", "Quiet from 22:00 every day"),
