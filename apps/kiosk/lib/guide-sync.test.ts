@@ -14,15 +14,18 @@ async function startSync() {
   const downloads: PendingRequest[] = [];
   const heartbeats: PendingRequest[] = [];
   const shownVersions: number[] = [];
-  const api = createApiClient({
-    baseUrl: 'http://127.0.0.1',
-    fetch: (request) =>
-      new Promise((respond) =>
-        (request.url.endsWith('/heartbeat') ? heartbeats : downloads).push({ request, respond }),
-      ),
-  });
+  const createApi = (timeoutMs?: number) =>
+    createApiClient({
+      timeoutMs,
+      baseUrl: 'http://127.0.0.1',
+      fetch: (request, { signal }) =>
+        new Promise((respond, reject) => {
+          signal!.addEventListener('abort', reject);
+          (request.url.endsWith('/heartbeat') ? heartbeats : downloads).push({ request, respond });
+        }),
+    });
   const sync = new GuideSync({
-    api,
+    createApi,
     streamUrl: '',
     deviceToken: 'token',
     storedSnapshot: null,
@@ -178,7 +181,7 @@ it('sends no ETag for another version', async () => {
   expect(await downloads[0]!.request.json()).toMatchObject({ knownEtag: null });
 });
 
-it('does not download one version twice at the same time', async () => {
+it("does not repeat a poll's download for the stream's first event", async () => {
   const { emitChange, downloads, heartbeats } = await startSync();
   await respondWith(heartbeats[0], buildHeartbeatResponse(1));
 
@@ -202,6 +205,7 @@ describe('after a heartbeat that took 3 s', () => {
     const context = await startSync();
     await jest.advanceTimersByTimeAsync(3000);
     await respondWith(context.heartbeats.pop(), buildHeartbeatResponse(1));
+    await respondWith(context.downloads.pop(), buildGuideResponse(1));
     return context;
   }
 
@@ -220,4 +224,24 @@ describe('after a heartbeat that took 3 s', () => {
 
     expect(heartbeats).toHaveLength(1);
   });
+});
+
+it('polls again within 14 s of a heartbeat that gets no answer', async () => {
+  const { heartbeats } = await startSync();
+
+  await jest.advanceTimersByTimeAsync(14_000);
+
+  expect(heartbeats).toHaveLength(2);
+});
+
+it('waits longer for the download that follows a timeout', async () => {
+  const { emitChange, downloads, heartbeats, shownVersions } = await startSettledSync();
+  await emitChange(2);
+  await jest.advanceTimersByTimeAsync(14_000);
+  await respondWith(heartbeats[0], buildHeartbeatResponse(2));
+
+  await jest.advanceTimersByTimeAsync(25_000);
+  await respondWith(downloads[1], buildGuideResponse(2));
+
+  expect(shownVersions).toEqual([1, 2]);
 });

@@ -9,20 +9,20 @@ import { fetchSnapshot } from './fetch-snapshot';
 import { type ClockCorrection, measureCorrection } from './server-clock';
 import type { GuideSnapshot } from './storage';
 
-/** Allows a whole guide on a slow link, and a wait in the queue of a server that just restarted. */
-export const REQUEST_TIMEOUT_MS = 30_000;
-
 const HEARTBEAT_INTERVAL_MS = 30_000;
 /** Short enough to show a save within 5 s without the stream. */
 const POLL_INTERVAL_MS = 4000;
 /** A slow server is polled less often, so that a polling fleet cannot keep it overloaded. */
-const POLL_INTERVAL_PER_ROUND_TRIP = 10;
-const MAX_POLL_INTERVAL_MS = 15_000;
+const SLOW_POLL_INTERVAL_MS = 15_000;
+const SLOW_ROUND_TRIP_MS = 2000;
+/** After a failed download. It allows a whole guide on a slow link, or a wait in a long queue. */
+const RETRY_TIMEOUT_MS = 30_000;
 /** One would let a stalled download hold up the next. More would only slow each other down. */
 const MAX_CONCURRENT_DOWNLOADS = 2;
 
 type GuideSyncOptions = {
-  api: ApiClient;
+  /** Without `timeoutMs`, the client has the default timeout. */
+  createApi: (timeoutMs?: number) => ApiClient;
   streamUrl: string;
   deviceToken: string;
   storedSnapshot: GuideSnapshot | null;
@@ -32,9 +32,9 @@ type GuideSyncOptions = {
 };
 
 function computePollDelayMs(roundTripMs: number): number {
-  const intervalMs = Math.max(POLL_INTERVAL_MS, roundTripMs * POLL_INTERVAL_PER_ROUND_TRIP);
+  const intervalMs = roundTripMs > SLOW_ROUND_TRIP_MS ? SLOW_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
   // The jitter keeps TVs that lost the server together from polling in step.
-  return Math.min(intervalMs, MAX_POLL_INTERVAL_MS) * (1 - Math.random() / 4);
+  return intervalMs * (1 - Math.random() / 4);
 }
 
 /**
@@ -46,13 +46,15 @@ export class GuideSync {
   private appliedVersion = 0;
   private requestSequence = 0;
   private acceptedSequence = 0;
-  /** The announced versions that started the downloads in flight. */
-  private readonly activeVersions = new Set<number>();
+  private activeDownloadCount = 0;
+  /** The announced version that started the latest download. */
+  private requestedVersion: number | null = null;
+  private hasDownloadFailed = false;
   /** The latest version that was announced while no download could start. */
   private deferredVersion: number | null = null;
   /** Set by any failure. A restored backup can change the content and keep the version. */
   private needsRevalidation = true;
-  private heartbeatDurationMs = 0;
+  private roundTripMs = 0;
   private isStreamOpen = false;
   private isHeartbeatInFlight = false;
   private isStopped = false;
@@ -70,7 +72,12 @@ export class GuideSync {
       token: deviceToken,
       onChange: ({ contentVersion }) => {
         this.isStreamOpen = true;
-        void this.downloadGuide(contentVersion);
+        // After a server restart, a poll may already be downloading this version.
+        if (this.activeDownloadCount > 0 && this.requestedVersion === contentVersion) {
+          this.deferredVersion = contentVersion;
+        } else {
+          void this.downloadGuide(contentVersion);
+        }
       },
       onDisconnect: () => {
         if (!this.isStreamOpen) return;
@@ -95,17 +102,19 @@ export class GuideSync {
   }
 
   private async downloadGuide(serverVersion: number): Promise<void> {
-    const { activeVersions } = this;
-    if (activeVersions.has(serverVersion) || activeVersions.size >= MAX_CONCURRENT_DOWNLOADS) {
+    if (this.activeDownloadCount >= MAX_CONCURRENT_DOWNLOADS) {
       this.deferredVersion = serverVersion;
       return;
     }
     this.deferredVersion = null;
     const sequence = ++this.requestSequence;
     this.needsRevalidation = false;
-    activeVersions.add(serverVersion);
+    this.requestedVersion = serverVersion;
+    this.activeDownloadCount += 1;
     try {
-      const snapshot = await fetchSnapshot(this.options.api, this.snapshot, serverVersion);
+      const api = this.options.createApi(this.hasDownloadFailed ? RETRY_TIMEOUT_MS : undefined);
+      const snapshot = await fetchSnapshot(api, this.snapshot, serverVersion);
+      this.hasDownloadFailed = false;
       if (this.isStopped || sequence < this.acceptedSequence) return;
       this.acceptedSequence = sequence;
       if (snapshot !== this.snapshot) {
@@ -113,10 +122,11 @@ export class GuideSync {
         this.options.onSnapshot(snapshot);
       }
     } catch {
+      this.hasDownloadFailed = true;
       this.needsRevalidation = true;
       this.scheduleHeartbeat();
     } finally {
-      activeVersions.delete(serverVersion);
+      this.activeDownloadCount -= 1;
       if (this.deferredVersion !== null && !this.isStopped) {
         void this.downloadGuide(this.deferredVersion);
       }
@@ -131,13 +141,14 @@ export class GuideSync {
     const sentAt = performance.now();
     try {
       const { serverTime, contentVersion } = await unwrapData(
-        this.options.api.POST('/v1/kiosk/heartbeat', { body: { appliedVersion } }),
+        this.options.createApi().POST('/v1/kiosk/heartbeat', { body: { appliedVersion } }),
       );
       if (this.isStopped) return;
-      this.options.onClockCorrection(measureCorrection(serverTime, performance.now() - sentAt));
+      this.roundTripMs = performance.now() - sentAt;
+      this.options.onClockCorrection(measureCorrection(serverTime, this.roundTripMs));
       const hasOtherVersion = contentVersion !== this.snapshot?.guide.property.contentVersion;
       // An open stream announces every version, so its download is the one that is active.
-      const isDownloading = this.isStreamOpen && this.activeVersions.size > 0;
+      const isDownloading = this.isStreamOpen && this.activeDownloadCount > 0;
       if (this.needsRevalidation || (hasOtherVersion && !isDownloading)) {
         void this.downloadGuide(contentVersion);
       }
@@ -145,7 +156,6 @@ export class GuideSync {
       this.needsRevalidation = true;
     }
 
-    this.heartbeatDurationMs = performance.now() - sentAt;
     this.isHeartbeatInFlight = false;
     if (appliedVersion === this.appliedVersion) this.scheduleHeartbeat();
     else void this.sendHeartbeat();
@@ -155,9 +165,7 @@ export class GuideSync {
     clearTimeout(this.heartbeatTimer);
     if (this.isStopped) return;
     const isPolling = !this.isStreamOpen || this.needsRevalidation;
-    const delayMs = isPolling
-      ? computePollDelayMs(this.heartbeatDurationMs)
-      : HEARTBEAT_INTERVAL_MS;
+    const delayMs = isPolling ? computePollDelayMs(this.roundTripMs) : HEARTBEAT_INTERVAL_MS;
     this.heartbeatTimer = setTimeout(() => void this.sendHeartbeat(), delayMs);
   }
 }

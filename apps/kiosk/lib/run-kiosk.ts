@@ -1,7 +1,7 @@
 import { createApiClient } from '@porchlight/api-client';
 import { listGuideImages } from '@porchlight/guide-view';
 
-import { GuideSync, REQUEST_TIMEOUT_MS } from './guide-sync';
+import { GuideSync } from './guide-sync';
 import { ImageCache } from './image-cache';
 import { useKioskStore } from './kiosk-store';
 import { pairDevice } from './pairing';
@@ -17,15 +17,16 @@ async function runSession(apiUrl: string, deviceToken: string): Promise<void> {
   ]);
 
   return new Promise((resolve) => {
-    const api = createApiClient({
-      baseUrl: apiUrl,
-      getToken: () => deviceToken,
-      onUnauthorized: endSession,
-      timeoutMs: REQUEST_TIMEOUT_MS,
-    });
-    const imageCache = new ImageCache(api);
+    const createApi = (timeoutMs?: number) =>
+      createApiClient({
+        baseUrl: apiUrl,
+        getToken: () => deviceToken,
+        onUnauthorized: endSession,
+        timeoutMs,
+      });
+    const imageCache = new ImageCache(createApi());
     const guideSync = new GuideSync({
-      api,
+      createApi,
       streamUrl: `${apiUrl}/v1/kiosk/changes`,
       deviceToken,
       storedSnapshot,
