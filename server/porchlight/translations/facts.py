@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Sequence
-from itertools import takewhile
+from itertools import pairwise
 from typing import TypedDict
 
 from porchlight.translations.masking import merge_spans
@@ -112,9 +112,13 @@ def _have_labels_swapped(pairs: list[tuple[Fact, Fact]]) -> bool:
 
 
 def _find_units(value: str, text_after: str) -> list[str]:
-    """A price has all the units that directly follow it, and another number only the next word."""
+    """A price has units in its next three words and after each "per" of its clause.
+
+    Another number has one only in the next word.
+    """
     words = _list_words(_CLAUSE_BOUNDARY_PATTERN.split(text_after)[0])
-    unit_words = takewhile(lambda word: word in UNIT_BY_WORD or word in _RATE_WORDS, words)
+    rate_units = [word for before, word in pairwise(words[2:]) if before in _RATE_WORDS]
+    unit_words = [*words[:3], *rate_units]
     units = [UNIT_BY_WORD.get(word) for word in unit_words]
     is_price = CURRENCY_PATTERN.search(value) or CURRENCY_UNITS.intersection(units[:1])
     if not is_price:

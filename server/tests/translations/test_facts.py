@@ -42,6 +42,8 @@ def test_rotated_labels_are_a_change():
         ("12 pounds", "12 dollars"),
         ("12 pounds per person per night", "12 pounds per person per stay"),
         ("2,50 €/Pers./Nacht", "2,50 €/Pers./Woche"),
+        ("€10 per pet per night", "€10 per pet per stay"),
+        ("€12 for the night", "€12 for the week"),
         ("12 € par nuit", "12 € par semaine"),
         ("A 10-minute drive", "A 10-hour drive"),
         ("It is 2 km away", "It is 2 miles away"),
