@@ -42,7 +42,7 @@ _TRAILING_NETWORK_LABEL_PATTERN = re.compile(
     r"\W?[ -](?:network|netzwerk|netwerk)\b", re.IGNORECASE
 )
 _WIFI_TOPIC_PATTERN = re.compile(
-    rf"{_WIFI_LABELS}|{_NETWORK_LABELS}|{CREDENTIAL_LABELS}|{_JOIN_VERBS}\b|passphrase|passcode"
+    rf"{_WIFI_LABELS}|{_NETWORK_LABELS}\b|{CREDENTIAL_LABELS}|{_JOIN_VERBS}\b|passphrase|code\b"
     r"|\b(?:pwd?|internet|online|routeu?r|connect|log\s?in)\b",
     re.IGNORECASE,
 )
@@ -70,9 +70,13 @@ class WifiRedactor:
         return block
 
     def _find_ssids(self, block: str) -> Iterator[re.Match[str]]:
-        if _DISTINCTIVE_SSID_PATTERN.search(self.ssid) and not self._is_in_name(self.ssid):
-            return _find_words(block, self.ssid, re.IGNORECASE)
-        return filter(_is_labeled_as_network, _find_words(block, self.ssid))
+        matches = _find_words(block, self.ssid)
+        could_be_prose = (
+            not _DISTINCTIVE_SSID_PATTERN.search(self.ssid)
+            or _WIFI_TOPIC_PATTERN.fullmatch(self.ssid)
+            or self._is_in_name(self.ssid)
+        )
+        return filter(_is_labeled_as_network, matches) if could_be_prose else matches
 
     def _find_passwords(self, block: str, is_about_wifi: bool) -> Iterator[re.Match[str]]:
         if not self.password.strip():

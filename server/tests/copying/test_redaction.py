@@ -53,6 +53,8 @@ def test_distinctive_ssid_is_removed_without_a_label(ssid):
         ("Apartment 3", "You are in Apartment 3."),
         ("Guest", "Wi-Fi guests are welcome."),
         ("Guest", "Use the guest network."),
+        ("Sea-View", "Enjoy the sea-view terrace."),
+        ("WiFi", "The WiFi is free."),
         ("Sunshine Villa", "Welcome to Sunshine Villa"),
     ],
 )
@@ -66,6 +68,7 @@ def test_ssid_is_kept_as_ordinary_text(ssid, body):
     [
         "The Wi-Fi password is {}",
         "Password:{}",
+        "Code: {}",
         "Password:\n{}",
         "Wi-Fi\nGuest House\n{}",
         "{} is the password.",
@@ -121,6 +124,7 @@ def test_password_is_removed_from_a_rule_after_the_one_about_wifi():
         ("sunshine", "Enjoy the sunshine"),
         ("sunshine", "Sunshine is guaranteed."),
         ("beach", "Bring beach towels."),
+        ("beach", "Redeem your voucher at the beach bar."),
         ("beach", "The Wi-Fi is free. Both beaches are near."),
     ],
 )
