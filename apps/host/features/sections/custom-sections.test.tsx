@@ -1,22 +1,24 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { enterText } from '@/test-support/enter-text';
 import { moveRow } from '@/test-support/move-row';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost } from '@/test-support/render-app';
 import { saveEditor } from '@/test-support/save-editor';
+import { buildErrorResponse, interceptOnce } from '@/test-support/test-network';
 
 async function openCustomSections(titles: string[]) {
   const host = await signUpHost();
   const property = await host.createProperty();
   for (const title of titles) await property.createSection({ title, body: 'Some text' });
-  await renderApp({ host, route: `/properties/${property.id}/sections` });
+  const { network } = await renderApp({ host, route: `/properties/${property.id}/sections` });
   await screen.findByRole('button', { name: 'Add a section' });
 
   async function getCustomSections() {
     return (await property.getGuide()).sections.filter(({ kind }) => kind === 'custom');
   }
-  return { property, getCustomSections };
+  return { property, network, getCustomSections };
 }
 
 test('requires a title', async () => {
@@ -80,19 +82,47 @@ test('deletes a section from its editor after a confirmation', async () => {
   await waitFor(async () => expect(await getCustomSections()).toEqual([]));
 });
 
-test('a section that another phone deleted is created again with all of its text', async () => {
-  const { property, getCustomSections } = await openCustomSections(['Parking']);
-  const [{ id: sectionId }] = await getCustomSections();
-  await pressButton(/^Parking/);
-  await enterText('Message', 'Behind the house.');
-  await property.host.api.DELETE('/v1/properties/{propertyId}/sections/{sectionId}', {
-    params: { path: { propertyId: property.id, sectionId } },
+describe('a section that another phone deleted', () => {
+  async function typeIntoDeletedSection() {
+    const context = await openCustomSections(['Parking']);
+    const { property, getCustomSections } = context;
+    const [{ id: sectionId }] = await getCustomSections();
+    await pressButton(/^Parking/);
+    await enterText('Message', 'Behind the house.');
+    await property.host.api.DELETE('/v1/properties/{propertyId}/sections/{sectionId}', {
+      params: { path: { propertyId: property.id, sectionId } },
+    });
+    await screen.findByRole('heading', { name: 'New section' });
+    return context;
+  }
+
+  test('is created again with all of its text', async () => {
+    const { getCustomSections } = await typeIntoDeletedSection();
+
+    await saveEditor();
+
+    expect(await getCustomSections()).toMatchObject([
+      { title: 'Parking', body: 'Behind the house.' },
+    ]);
   });
-  await screen.findByRole('heading', { name: 'New section' });
 
-  await saveEditor();
+  test('asks before its text is discarded, if the server refused to create it', async () => {
+    const { network } = await typeIntoDeletedSection();
+    let allowRefusal;
+    const refusalAllowed = new Promise((resolve) => (allowRefusal = resolve));
+    network.intercept(
+      interceptOnce('POST', async () => {
+        await refusalAllowed;
+        return buildErrorResponse(409, 'section_limit_reached');
+      }),
+    );
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Delete section' });
+    allowRefusal();
+    await screen.findByRole('alert');
 
-  expect(await getCustomSections()).toMatchObject([
-    { title: 'Parking', body: 'Behind the house.' },
-  ]);
+    act(() => router.back());
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });

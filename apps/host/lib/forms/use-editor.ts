@@ -59,13 +59,18 @@ function applyRejectedEdit(guide: HostGuide, rejectedEdit: QueuedEdit | undefine
 }
 
 /** Returns `guide`, or after the deletion of `itemId` the last guide that had that item. */
-function useLastGuideWithItem(guide: HostGuide, itemId: string | undefined): HostGuide {
+function useLastGuideWithItem(
+  guide: HostGuide,
+  itemId: string | undefined,
+  isSaving: boolean,
+): HostGuide {
   const [lastGuide, setLastGuide] = useState(guide);
   const hasItem = (candidate: HostGuide): boolean =>
     findTranslatableItem(candidate, itemId ?? null) !== undefined;
 
   if (hasItem(lastGuide) && !hasItem(guide)) return lastGuide;
-  if (guide !== lastGuide && hasItem(guide)) setLastGuide(guide);
+  // During a save the guide shows the queued edit, which the server may still refuse.
+  if (guide !== lastGuide && hasItem(guide) && !isSaving) setLastGuide(guide);
   return guide;
 }
 
@@ -83,13 +88,13 @@ export function useEditor<Values extends FieldValues>(
   );
   const itemId = options.itemId ?? newItemId;
 
-  // A deletion on another phone must not blank the fields that the host has not changed.
-  const savedValues = selectValues(useLastGuideWithItem(guide, options.itemId), itemId);
   const [initialValues] = useState(() =>
     selectValues(applyRejectedEdit(guide, rejectedEdit), itemId),
   );
   const form = useForm<Values>({ defaultValues: initialValues as DefaultValues<Values> });
   const isSaving = form.formState.isSubmitting;
+  // A deletion on another phone must not blank the fields that the host has not changed.
+  const savedValues = selectValues(useLastGuideWithItem(guide, options.itemId, isSaving), itemId);
   const isDirty = !areValuesEqual(
     pickChangedValues(useWatch({ control: form.control }) as Values, savedValues),
     {},
