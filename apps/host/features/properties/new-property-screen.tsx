@@ -1,8 +1,10 @@
+import { spacing } from '@porchlight/theme';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { FormError } from '@/components/form-fields';
@@ -57,6 +59,7 @@ export function NewPropertyScreen(): ReactElement {
   }
 
   async function createProperty(values: PropertyFormValues): Promise<void> {
+    Keyboard.dismiss();
     const { name, city, country, coordinates, timeZone, sourceLang } = values;
     const position = parseCoordinates(coordinates);
     if (!position) throw new Error(`coordinates ("${coordinates}") must be in decimal degrees`);
@@ -94,9 +97,17 @@ export function NewPropertyScreen(): ReactElement {
       }
     >
       <OfflineNotice message={t('create.offline')} />
-      <PropertyFields form={form} />
-      <DraftPhotoField label={t('cover.label')} uri={coverUri} onChange={setCoverUri} />
+      {/* The request is not queued and the screen closes after it, so later input would be lost. */}
+      <View style={[styles.fields, form.formState.isSubmitting && styles.locked]}>
+        <PropertyFields form={form} />
+        <DraftPhotoField label={t('cover.label')} uri={coverUri} onChange={setCoverUri} />
+      </View>
       <UnsavedChangesDialog guard={guard} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  locked: { pointerEvents: 'none' },
+});

@@ -6,7 +6,7 @@ import { enterText } from '@/test-support/enter-text';
 import { pressButton } from '@/test-support/press-button';
 import { renderApp, signUpHost, waitUntilSent } from '@/test-support/render-app';
 import { saveEditor } from '@/test-support/save-editor';
-import { buildErrorResponse } from '@/test-support/test-network';
+import { buildErrorResponse, holdResponse } from '@/test-support/test-network';
 
 const NAME_CONFIRMATION = "Type the property's name to confirm";
 
@@ -84,6 +84,22 @@ describe('a new property', () => {
 
     expect(await screen.findByText(/can't hold more properties/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Casa Nova');
+  });
+
+  test('takes no input while it is being saved', async () => {
+    const { app } = await openNewProperty();
+    await enterText('Name', 'Casa');
+    await searchCities('berlin');
+    await pressButton(/Berlin/);
+    const response = holdResponse(app.network, 'POST');
+    await pressButton('Save');
+    await response.handled;
+
+    await userEvent.type(screen.getByLabelText('Name'), ' Nova');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Casa');
+    response.release();
+    await screen.findByText('Guest guide');
   });
 
   test('cannot be saved offline', async () => {
