@@ -27,7 +27,7 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
   const editor = usePlaceEditor(options);
   const { form, itemId } = editor;
   const values = useWatch({ control: form.control }) as PlaceValues;
-  const savedPlace = guide.places.find(({ id }) => id === placeId);
+  const savedPlace = guide.places.find(({ id }) => id === itemId);
   const { providerPlaceId } = draft;
 
   // A rejected edit may concern these fields, and its errors must be visible.
@@ -36,8 +36,7 @@ export function PlaceEditor(options: PlaceEditorOptions): ReactElement {
   );
 
   function saveUnlessDuplicate(): void {
-    const isInGuide = guide.places.some(({ id }) => id === itemId);
-    if (isNew && !isInGuide && providerPlaceId && hasProviderPlace(guide, providerPlaceId)) {
+    if (isNew && !savedPlace && providerPlaceId && hasProviderPlace(guide, providerPlaceId)) {
       showDuplicateMessage();
     } else {
       editor.save();
