@@ -186,6 +186,18 @@ test('Send now says so when the server still cannot be reached', async () => {
   expect(await screen.findByText(/Can't reach Porchlight/)).toBeOnTheScreen();
 });
 
+test('warns that discarding a new item also discards its later edits', async () => {
+  const { setOnline, enqueueEdit } = await renderEdits();
+  const id = randomUUID();
+  setOnline(false);
+  await enqueueEdit({ type: 'createSection', values: { id, title: 'Pool' } });
+  await enqueueEdit({ type: 'updateSection', itemId: id, values: { body: 'Open all day.' } });
+
+  await userEvent.press((await screen.findAllByRole('button', { name: /^Discard:/ }))[0]);
+
+  expect(await screen.findByText(/later changes to this item are removed too/)).toBeOnTheScreen();
+});
+
 test('explains that a failing server is being retried', async () => {
   const { network, editCheckout } = await renderEdits();
   network.intercept(async () => buildErrorResponse(503, 'service_unavailable'));
@@ -221,7 +233,7 @@ describe('an edit that blocks the queue', () => {
 
     await pressButton(/An edit can't be sent right now/);
 
-    expect(await screen.findByText(/keeps failing, and later ones wait/)).toBeOnTheScreen();
+    expect(await screen.findByText(/keeps failing. Any later edits wait/)).toBeOnTheScreen();
   });
 
   test('can be discarded, which sends the later edit', async () => {

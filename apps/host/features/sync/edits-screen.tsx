@@ -11,6 +11,7 @@ import { Screen } from '@/components/screen';
 import { SectionHeading } from '@/components/section-heading';
 import { useListProps } from '@/components/use-list-props';
 import { isWaiting } from '@/lib/edit-queue/edit';
+import { planDiscard } from '@/lib/edit-queue/queue-changes';
 import { useEditQueue } from '@/lib/edit-queue/use-edit-queue';
 import { showErrorMessage } from '@/lib/flash-messages';
 import { useFormat, useNow } from '@/lib/format';
@@ -43,6 +44,9 @@ export function EditsScreen(): ReactElement {
   const [discardEditId, setDiscardEditId] = useState<string | null>(null);
   const [isSendingNow, setIsSendingNow] = useState(false);
 
+  const discardedCount = discardEditId
+    ? (planDiscard(edits, discardEditId).removed?.length ?? 0)
+    : 0;
   const groups = [
     { key: 'rejected' as const, data: edits.filter((queued) => !isWaiting(queued)) },
     { key: 'waiting' as const, data: edits.filter(isWaiting) },
@@ -112,7 +116,7 @@ export function EditsScreen(): ReactElement {
         isDestructive
         icon="trash-outline"
         title={t('discard.title')}
-        message={t('discard.message')}
+        message={t(discardedCount > 1 ? 'discard.messageWithLaterEdits' : 'discard.message')}
         confirmLabel={t('common:actions.discard')}
         onConfirm={confirmDiscard}
         onCancel={() => setDiscardEditId(null)}
