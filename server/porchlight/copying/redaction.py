@@ -10,6 +10,7 @@ from dataclasses import dataclass, field
 
 from porchlight.translations.masking import merge_spans
 from porchlight.translations.protected_values import (
+    CODE_LABELS,
     CREDENTIAL_LABELS,
     LABEL_CONNECTOR,
     MAX_LABEL_DISTANCE,
@@ -42,8 +43,8 @@ _TRAILING_NETWORK_LABEL_PATTERN = re.compile(
     r"\W?[ -](?:network|netzwerk|netwerk)\b", re.IGNORECASE
 )
 _WIFI_TOPIC_PATTERN = re.compile(
-    rf"{_WIFI_LABELS}|{_NETWORK_LABELS}\b|{CREDENTIAL_LABELS}|{_JOIN_VERBS}\b|passphrase|code\b"
-    r"|\b(?:pwd?|internet|online|routeu?r|connect|log\s?in)\b",
+    rf"{_WIFI_LABELS}|{_NETWORK_LABELS}\b|{CREDENTIAL_LABELS}|{_JOIN_VERBS}\b|passphrase"
+    rf"|(?:{CODE_LABELS})\b|\b(?:pwd?|internet|online|routeu?r|connect|log\s?in)\b",
     re.IGNORECASE,
 )
 # What prose does not have: "Casa5G", "Casa_Azul", "MEO-Casa", "FRITZ!Box" or "CasaAzul".

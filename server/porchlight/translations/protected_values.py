@@ -44,11 +44,11 @@ _UNIT_PATTERN = re.compile(
 _LOWER_CASE_AM_PATTERN = re.compile(r"\d\sam\b")
 
 CREDENTIAL_LABELS = r"password|passwort|kennwort|de passe|-passe|contraseña|wachtwoord|senha"
-_CODE_LABELS = rf"code|código|codice|clave|combination|\bpin|{CREDENTIAL_LABELS}"
+CODE_LABELS = rf"code|código|codice|clave|combination|\bpin|{CREDENTIAL_LABELS}"
 _CODE_SEPARATOR = r"(?:\s(?:is|ist|lautet|est|es|è|é)\b\s?:?|\s?[:=]|\s[-\u2013])\s*"
 # What follows the label in "code ", "code: " or "code for the front door is ".
 LABEL_CONNECTOR = rf"(?:(?:\s[^\s.,;!?]+){{0,4}}?{_CODE_SEPARATOR}|\s)"
-_CODE_INTRODUCTION = rf"(?i:{_CODE_LABELS}){LABEL_CONNECTOR}"
+_CODE_INTRODUCTION = rf"(?i:{CODE_LABELS}){LABEL_CONNECTOR}"
 # Masking "NOT" in "the code is NOT the same" would reverse the meaning for most guests.
 _EMPHASIZED_WORDS = "PIN|NOT|NEVER|ONLY|NICHT|NIE|NUR|NIET|NOOIT|PAS|JAMAIS|NON|MAI|NUNCA|SOLO"
 _UPPER_CASE_CODE_PATTERN = re.compile(
@@ -59,13 +59,13 @@ _LABELED_PASSWORD_PATTERN = re.compile(rf"(?i:{CREDENTIAL_LABELS})\s?:\s*(?P<cod
 _CODE_LETTER_PATTERN = re.compile(r"\d\s[A-Z](?=[.,;!?)]|\s*$)")
 _CODE_SUFFIX_PATTERN = re.compile(r"[!?]+")
 _PRECEDING_LABEL_PATTERN = re.compile(
-    rf"(?i:(?P<password_label>{CREDENTIAL_LABELS})|{_CODE_LABELS}){LABEL_CONNECTOR}[\"«„“]?\Z"
+    rf"(?i:(?P<password_label>{CREDENTIAL_LABELS})|{CODE_LABELS}){LABEL_CONNECTOR}[\"«„“]?\Z"
 )
 
 # Words that are typed against a value without a space: "Check-in:3pm", "dall'8", "€12/night".
 _ATTACHED_PREFIX_PATTERN = re.compile(
     rf"(?:[^\W\d_]|[-/])+:(?=\d{{1,2}}(?:[:.]\d\d|h|[ap]m)|[{CURRENCY_SIGNS}]\d)"
-    rf"|(?:[^\W\d_]|-)*(?:{_CODE_LABELS}):"
+    rf"|(?:[^\W\d_]|-)*(?:{CODE_LABELS}):"
     r"|(?:l|d|all|d[ae]ll|nell|sull)['\u2019](?=\d)",
     re.IGNORECASE,
 )

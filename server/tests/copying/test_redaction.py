@@ -69,6 +69,8 @@ def test_ssid_is_kept_as_ordinary_text(ssid, body):
         "The Wi-Fi password is {}",
         "Password:{}",
         "Code: {}",
+        "Clave: {}",
+        "Codice: {}",
         "Password:\n{}",
         "Wi-Fi\nGuest House\n{}",
         "{} is the password.",
