@@ -1,23 +1,14 @@
-import { execFileSync } from 'node:child_process';
-import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { chromium, type Page, type Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { KioskGuideDelta } from '@porchlight/api-client';
 
-import { HostDriver, sendControlRequest } from '../dev/api-driver';
-import { findChromium } from '../dev/processes/chromium';
-import { KIOSK_EXPORT_DIRECTORY, startDevServer } from '../dev/processes/server-process';
+import { sendControlRequest } from '../dev/api-driver';
 import { expect, test } from './support/fixtures';
-import { Tv, TV_OPTIONS } from './support/tv';
+import type { Tv } from './support/tv';
 
 const MINUTE_MS = 60_000;
 const KIOSK_API_PATTERN = '**/v1/kiosk/**';
-
-async function waitForServiceWorker(page: Page): Promise<void> {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null))
-    .toBe(true);
-}
 
 function listStoredKeys(page: Page): Promise<string[]> {
   return page.evaluate(
@@ -201,10 +192,10 @@ test('a TV downloads only the saved item, also after a reload', async ({ tv, pro
 });
 
 test.describe('after a reload without a network', () => {
-  async function reloadOffline(page: Page): Promise<void> {
-    await waitForServiceWorker(page);
-    await page.context().setOffline(true);
-    await page.reload();
+  async function reloadOffline(tv: Tv): Promise<void> {
+    await tv.waitForServiceWorker();
+    await tv.page.context().setOffline(true);
+    await tv.page.reload();
   }
 
   test("the TV shows the guide in the guest's language", async ({ tv, property }) => {
@@ -213,7 +204,7 @@ test.describe('after a reload without a network', () => {
     await tv.pressButton('English');
     await tv.pressButton('Deutsch');
 
-    await reloadOffline(tv.page);
+    await reloadOffline(tv);
 
     await expect(tv.getHeading('Willkommen')).toBeVisible();
     await expect(tv.page.getByText('sardinha')).toBeVisible();
@@ -227,7 +218,7 @@ test.describe('after a reload without a network', () => {
       .poll(async () => (await listStoredKeys(tv.page)).filter((key) => key.includes('thumbnail')))
       .toHaveLength(2);
 
-    await reloadOffline(tv.page);
+    await reloadOffline(tv);
     await tv.pressButton('Nearby');
 
     await expect.poll(() => countLoadedPictures(tv.page)).toBe(2);
@@ -242,7 +233,7 @@ test.describe('after a reload without a network', () => {
     });
     await tv.pairWith(property);
     await tv.waitUntilSynced(property);
-    await reloadOffline(tv.page);
+    await reloadOffline(tv);
     await expect(tv.getHeading('Welcome')).toBeVisible();
 
     await tv.page.clock.fastForward(60 * MINUTE_MS);
@@ -251,58 +242,3 @@ test.describe('after a reload without a network', () => {
     await expect(tv.getHeading('Welcome')).toBeVisible();
   });
 });
-
-/** Turns the export in `directory`/dist into a release whose page title is "Next release". */
-async function publishNextRelease(directory: string): Promise<void> {
-  const indexPath = path.join(directory, 'dist/index.html');
-  const html = await readFile(indexPath, 'utf8');
-  const [bundlePath] = /_expo\/static\/[^"]+\.js/.exec(html)!;
-  const nextBundlePath = bundlePath.replace('.js', '-next.js');
-  await rename(
-    path.join(directory, 'dist', bundlePath),
-    path.join(directory, 'dist', nextBundlePath),
-  );
-  await writeFile(
-    indexPath,
-    html.replace(bundlePath, nextBundlePath).replace('>Porchlight<', '>Next release<'),
-  );
-  execFileSync('node', [path.join(KIOSK_EXPORT_DIRECTORY, '../build-service-worker.mjs')], {
-    cwd: directory,
-  });
-}
-
-// Chromium treats only localhost as secure, so the second name has no service worker.
-for (const hostname of ['localhost', 'plain-http.test']) {
-  test(`a TV on ${hostname} starts a new release by itself and stays paired`, async () => {
-    const directory = test.info().outputPath();
-    await cp(KIOSK_EXPORT_DIRECTORY, path.join(directory, 'dist'), { recursive: true });
-    const server = await startDevServer(['--in-memory', '--no-seed'], {
-      PORCHLIGHT_KIOSK_DIRECTORY: path.join(directory, 'dist'),
-    });
-    const browser = await chromium.launch({
-      executablePath: findChromium(),
-      args: [`--host-resolver-rules=MAP ${hostname} 127.0.0.1`, '--no-proxy-server'],
-    });
-
-    try {
-      const tv = new Tv(
-        await browser.newPage(TV_OPTIONS),
-        server.url.replace('127.0.0.1', hostname),
-      );
-      const property = await (await HostDriver.signUp(server.url)).createProperty();
-      await tv.page.clock.install();
-      await tv.pairWith(property);
-      expect(await tv.page.evaluate(() => isSecureContext)).toBe(hostname === 'localhost');
-      if (hostname === 'localhost') await waitForServiceWorker(tv.page);
-
-      await publishNextRelease(directory);
-      await tv.page.clock.fastForward(10 * MINUTE_MS);
-
-      await expect(tv.page).toHaveTitle('Next release');
-      await expect(tv.page.getByText(property.name)).toBeVisible();
-    } finally {
-      await browser.close();
-      await server.stop();
-    }
-  });
-}

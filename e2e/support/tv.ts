@@ -39,6 +39,12 @@ export class Tv {
     await expect.poll(async () => (await property.getGuide()).kiosk?.isSynced).toBe(true);
   }
 
+  async waitForServiceWorker(): Promise<void> {
+    await expect
+      .poll(() => this.page.evaluate(() => navigator.serviceWorker.controller !== null))
+      .toBe(true);
+  }
+
   getHeading(name: string): Locator {
     return this.page.getByRole('heading', { name, exact: true });
   }
